@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativewind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// The web build serves the QR decoder itself; left alone, it would be fetched from a CDN.
+config.resolver.assetExts.push('wasm');
+
+// Phones default to a 14 px rem, which would shrink every touch target.
+module.exports = withNativewind(config, { inlineRem: 16 });

@@ -1,0 +1,122 @@
+import { z } from 'zod';
+
+import { CONSENT_METHODS } from '../consent';
+import { ROLES } from '../permissions';
+import { PHASES } from '../specs/ratings';
+
+// Answers are checked for shape only: the rules were applied when the record was written.
+
+export const ENTRY_METHODS = ['qr', 'manual'] as const;
+export type EntryMethod = (typeof ENTRY_METHODS)[number];
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  role: z.enum(ROLES),
+  displayName: z.string(),
+  active: z.boolean(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const regionSchema = z.object({ id: z.string(), name: z.string() });
+export type Region = z.infer<typeof regionSchema>;
+
+export const marketSchema = z.object({ id: z.string(), regionId: z.string(), name: z.string() });
+export type Market = z.infer<typeof marketSchema>;
+
+export const extinguisherSpecSchema = z.object({ id: z.string(), label: z.string(), maxVolumeL: z.number() });
+export type ExtinguisherSpec = z.infer<typeof extinguisherSpecSchema>;
+
+export const noticeSchema = z.object({ version: z.number(), privacy: z.string(), installation: z.string() });
+export type Notice = z.infer<typeof noticeSchema>;
+
+export const consentSummarySchema = z.object({
+  id: z.string(),
+  complete: z.boolean(),
+  method: z.enum(CONSENT_METHODS),
+  signedAt: z.string(),
+  collectedBy: z.string(),
+});
+export type ConsentSummary = z.infer<typeof consentSummarySchema>;
+
+export const shopSchema = z.object({
+  id: z.string(),
+  marketId: z.string(),
+  name: z.string(),
+  unitNo: z.string().nullable(),
+  createdBy: z.string(),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+  deleted: z.boolean(),
+  consent: consentSummarySchema.nullable(),
+});
+export type Shop = z.infer<typeof shopSchema>;
+
+export const panelSchema = z.object({
+  id: z.string(),
+  widthMm: z.number(),
+  heightMm: z.number(),
+  depthMm: z.number(),
+  protectedVolumeL: z.number(),
+  extinguisherSpecId: z.string(),
+});
+export type Panel = z.infer<typeof panelSchema>;
+
+export const photoSchema = z.object({ id: z.string(), objectKey: z.string(), takenAt: z.string() });
+export type Photo = z.infer<typeof photoSchema>;
+
+export const sensorSchema = z.object({
+  id: z.string(),
+  /** 1 when registered; each edit, and the deletion, adds one. */
+  rev: z.number(),
+  shopId: z.string(),
+  serial: z.string(),
+  mac: z.string(),
+  ratedVoltageV: z.number(),
+  ratedCurrentA: z.number(),
+  phase: z.enum(PHASES),
+  entryMethod: z.enum(ENTRY_METHODS),
+  installedBy: z.string(),
+  installedAt: z.string(),
+  deleted: z.boolean(),
+  panel: panelSchema,
+  photos: z.array(photoSchema),
+});
+export type Sensor = z.infer<typeof sensorSchema>;
+
+export const consentSchema = z.object({
+  id: z.string(),
+  shopId: z.string(),
+  replacesId: z.string().nullable(),
+  privacyAgreed: z.boolean(),
+  installAgreed: z.boolean(),
+  signerName: z.string(),
+  signerPhone: z.string(),
+  method: z.enum(CONSENT_METHODS),
+  signatureKey: z.string().nullable(),
+  signaturePoints: z.number().nullable(),
+  paperPhoto: photoSchema.nullable(),
+  noticeVersion: z.number(),
+  signedAt: z.string(),
+  collectedBy: z.string(),
+});
+export type Consent = z.infer<typeof consentSchema>;
+
+export const metaSchema = z.object({
+  regions: z.array(regionSchema),
+  markets: z.array(marketSchema),
+  specs: z.array(extinguisherSpecSchema),
+  shops: z.array(shopSchema),
+  sensors: z.array(sensorSchema),
+  notice: noticeSchema.nullable(),
+  user: userSchema,
+  cursor: z.string(),
+  more: z.boolean(),
+  reset: z.boolean(),
+});
+export type Meta = z.infer<typeof metaSchema>;
+
+export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const uploadedSchema = z.object({ objectKey: z.string() });

@@ -1,0 +1,117 @@
+import { z } from 'zod';
+
+import { CONSENT_METHODS, readSignerName, readSignerPhone } from '../consent';
+import { figureField, photosField, reasonCode, textField } from '../fields';
+import { readMac, readSerial } from '../identity';
+import { readDimension, readVolume } from '../panel';
+import { readShopName, readUnitNo } from '../shop';
+import { PHASES } from '../specs/ratings';
+import { readCurrent } from '../specs/read-current';
+import { readVoltage } from '../specs/read-voltage';
+import { ENTRY_METHODS } from './records';
+
+export const PASSWORD_LENGTH = { min: 10, max: 200 } as const;
+const EMAIL_MAX_LENGTH = 254;
+const REFERENCE_MAX_LENGTH = 100;
+const MAX_INT32 = 2 ** 31 - 1;
+
+const object = <Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> =>
+  z.object(shape, reasonCode('not_an_object'));
+
+const orNull = <Value extends z.ZodType>(value: Value): z.ZodDefault<z.ZodNullable<Value>> =>
+  value.nullable().default(null);
+
+export const idField = z.guid(reasonCode('not_an_id')).toLowerCase();
+
+/** Names something that the server made: a market, a spec or a stored file. */
+const reference = z
+  .string(reasonCode('not_text'))
+  .min(1, 'empty')
+  .max(REFERENCE_MAX_LENGTH, 'too_long')
+  .regex(/^\P{Cc}*$/u, 'bad_character');
+
+const time = z.iso
+  .datetime({ offset: true, ...reasonCode('not_a_time') })
+  .transform((text) => new Date(text).toISOString());
+const count = z.int(reasonCode('not_whole')).min(0, 'out_of_range').max(MAX_INT32, 'out_of_range');
+const flag = z.boolean(reasonCode('not_a_flag'));
+
+export const emailField = z
+  .string(reasonCode('not_text'))
+  .trim()
+  .toLowerCase()
+  .min(1, 'empty')
+  .max(EMAIL_MAX_LENGTH, 'too_long')
+  .pipe(z.email({ pattern: z.regexes.html5Email, error: 'not_an_email' }));
+
+const password = z.string(reasonCode('not_text')).max(PASSWORD_LENGTH.max, 'too_long');
+export const newPasswordField = password.min(PASSWORD_LENGTH.min, 'too_short');
+
+export const loginRequestSchema = object({ email: emailField, password: password.min(1, 'empty') });
+export type LoginRequest = z.output<typeof loginRequestSchema>;
+
+export const resetRequestSchema = object({ email: emailField });
+
+export const newShopRequestSchema = object({
+  id: idField,
+  marketId: reference,
+  name: textField(readShopName),
+  unitNo: orNull(textField(readUnitNo).transform((unitNo) => unitNo || null)),
+});
+export type NewShopRequest = z.output<typeof newShopRequestSchema>;
+
+export const renameShopRequestSchema = object({ name: textField(readShopName) });
+export type RenameShopRequest = z.output<typeof renameShopRequestSchema>;
+
+const photo = object({ id: idField, objectKey: reference, takenAt: time });
+
+export const sensorRequestSchema = object({
+  shopId: idField,
+  serial: textField(readSerial),
+  mac: textField(readMac),
+  // The phase only chooses within a printed pair, which a number never is.
+  ratedVoltageV: figureField((text) => readVoltage(text, 'single')),
+  ratedCurrentA: figureField(readCurrent),
+  phase: z.enum(PHASES, reasonCode('unknown')),
+  entryMethod: z.enum(ENTRY_METHODS, reasonCode('unknown')),
+  installedAt: time,
+  baseRev: orNull(count),
+  panel: object({
+    id: idField,
+    widthMm: figureField(readDimension),
+    heightMm: figureField(readDimension),
+    depthMm: figureField(readDimension),
+    protectedVolumeL: figureField(readVolume),
+    extinguisherSpecId: reference,
+  }),
+  photos: photosField(photo).refine(
+    (photos) => new Set(photos.map(({ id }) => id)).size === photos.length,
+    'repeated_id',
+  ),
+});
+export type SensorRequest = z.output<typeof sensorRequestSchema>;
+
+export const consentRequestSchema = object({
+  shopId: idField,
+  replacesId: orNull(idField),
+  privacyAgreed: flag,
+  installAgreed: flag,
+  signerName: textField(readSignerName).default(''),
+  signerPhone: textField(readSignerPhone).default(''),
+  method: z.enum(CONSENT_METHODS, reasonCode('unknown')),
+  signatureKey: orNull(reference),
+  signaturePoints: orNull(count),
+  paperPhoto: orNull(photo),
+  noticeVersion: count,
+  signedAt: time,
+}).transform((consent) => {
+  // Only the chosen method's evidence is kept, and points without their picture prove nothing.
+  const signatureKey = consent.method === 'signature' ? consent.signatureKey : null;
+  return {
+    ...consent,
+    signatureKey,
+    signaturePoints: signatureKey === null ? null : consent.signaturePoints,
+    paperPhoto: consent.method === 'paper' ? consent.paperPhoto : null,
+  };
+});
+export type ConsentRequest = z.output<typeof consentRequestSchema>;

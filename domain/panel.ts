@@ -1,0 +1,45 @@
+import { FIGURE, readTenths, readWhole } from './figure';
+import { type Reading, refuse, withinRange } from './reading';
+import { plainText } from './text';
+
+export const DIMENSION_RANGE = { min: 50, max: 3000 } as const;
+/** From the smallest panel to the largest. */
+export const VOLUME_RANGE = { min: 0.1, max: 27000 } as const;
+
+export type DimensionReason = 'empty' | 'not_a_number' | 'not_whole' | 'out_of_range';
+export type VolumeReason = 'empty' | 'not_a_number' | 'too_precise' | 'out_of_range';
+
+const MILLIMETRES = new RegExp(`^(${FIGURE}) ?(?:mm|㎜)?$`, 'i');
+const LITRES = new RegExp(`^(${FIGURE}) ?[lℓ]?$`, 'i');
+
+export function readDimension(text: string): Reading<number, DimensionReason> {
+  // No panel is 1.2 mm wide, so the comma in "1,200" can only group thousands.
+  const plain = plainText(text).replace(/^([1-9])[, ](\d{3})(?!\d)/, '$1$2');
+  if (plain === '') return refuse('empty');
+  const figure = MILLIMETRES.exec(plain)?.[1];
+  if (figure === undefined) return refuse('not_a_number');
+  const millimetres = readWhole(figure);
+  return millimetres.ok ? withinRange(millimetres.value, DIMENSION_RANGE) : millimetres;
+}
+
+export function readVolume(text: string): Reading<number, VolumeReason> {
+  const plain = plainText(text);
+  if (plain === '') return refuse('empty');
+  const figure = LITRES.exec(plain)?.[1];
+  if (figure === undefined) return refuse('not_a_number');
+  const litres = readTenths(figure);
+  return litres.ok ? withinRange(litres.value, VOLUME_RANGE) : litres;
+}
+
+/** In litres, to one decimal. */
+export const panelVolume = (widthMm: number, heightMm: number, depthMm: number): number =>
+  Math.round((widthMm * heightMm * depthMm) / 100_000) / 10;
+
+interface Capacity {
+  maxVolumeL: number;
+}
+
+export const specFits = (spec: Capacity, volumeL: number): boolean => volumeL <= spec.maxVolumeL;
+
+export const smallestFittingSpec = <Spec extends Capacity>(specs: readonly Spec[], volumeL: number): Spec | undefined =>
+  specs.filter((spec) => specFits(spec, volumeL)).sort((one, other) => one.maxVolumeL - other.maxVolumeL)[0];

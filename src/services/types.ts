@@ -1,0 +1,73 @@
+import type { Consent, Duplicate, EditLock, PhotoRef, SensorIdentity } from '@domain';
+
+import type { ConsentEntry, EditBasis, SensorEntry, SensorView, ShopView, UnsentWork } from '@/stores/records/types';
+
+export type Outcome<Refusal, Success = object> = ({ ok: true } & Success) | ({ ok: false } & Refusal);
+
+/** The phone could not write the save, usually for lack of space. Nothing was saved. */
+export type StorageFull = { reason: 'storage_full' };
+export type NameTaken = { reason: 'name_conflict'; existing: ShopView };
+export type Unreachable = { reason: 'network' | 'server' };
+
+export interface Account {
+  signIn(
+    email: string,
+    password: string,
+  ): Promise<
+    Outcome<Unreachable | StorageFull | { reason: 'invalid_credentials' | 'account_disabled' | 'rate_limited' }>
+  >;
+  /** Works offline, and keeps the outbox and the drafts. */
+  signOut(): Promise<void>;
+  requestReset(email: string): Promise<Outcome<Unreachable | { reason: 'mail_not_configured' | 'rate_limited' }>>;
+  changeServer(address: string): Promise<Outcome<{ reason: 'not_an_address' | 'https_required' | 'work_unsent' }>>;
+}
+
+/** Each save is one outbox write. It drops the record's draft, and starts a sync. Entries are already valid. */
+export interface Work {
+  /** `basis` is null for a new sensor. */
+  saveSensor(
+    entry: SensorEntry,
+    basis: EditBasis | null,
+  ): Outcome<
+    StorageFull | { reason: EditLock } | { reason: 'duplicate'; duplicate: Duplicate & { field: keyof SensorIdentity } }
+  >;
+  deleteSensor(id: string): Outcome<StorageFull | { reason: 'forbidden' }>;
+  addShop(marketId: string, name: string, unitNo: string): Outcome<StorageFull | NameTaken, { shopId: string }>;
+  renameShop(shopId: string, name: string): Outcome<StorageFull | NameTaken>;
+  saveConsent(entry: ConsentEntry): Outcome<StorageFull>;
+  /** Why the signed-in user may not edit this sensor, or null. */
+  lockOn(sensor: SensorView): EditLock | null;
+}
+
+/** The ways out of a failure, each by item id. Editing is a plain save of the same record. */
+export interface Failures {
+  retry(itemId: string): Outcome<StorageFull>;
+  /** The other work that discarding this item would take with it. */
+  dependents(itemId: string): UnsentWork[];
+  /** Also "Keep theirs", and the way out of an unreadable item. */
+  discard(itemId: string): Outcome<StorageFull | { reason: 'forbidden' }>;
+  /** "Use existing shop?" after `name_conflict`. Gives the existing shop's id. */
+  adoptExistingShop(itemId: string): Outcome<StorageFull, { shopId: string }>;
+  /** "Use mine" after `stale` or `consent_conflict`. */
+  overwrite(itemId: string): Outcome<StorageFull>;
+  registerAsNew(itemId: string): Outcome<StorageFull>;
+  addShopAgain(itemId: string): Outcome<StorageFull>;
+  /** A manager sends another user's sensor or consent as their own. */
+  takeOver(itemId: string): Outcome<StorageFull | { reason: 'forbidden' }>;
+}
+
+export interface Sync {
+  /** The button: revives items that ran out of retries, sends, then pulls. Resolves when that run ends. */
+  now(): Promise<void>;
+  /** Sends what is due, then pulls: for opening a screen. */
+  nudge(): void;
+  /** "Refresh metadata". */
+  refresh(): Promise<Outcome<Unreachable | StorageFull>>;
+}
+
+/** What only the server holds. */
+export interface Remote {
+  /** Where an image is shown from: its file while the phone has it, else the server. Null if neither can be had. */
+  photoSource(photo: PhotoRef): Promise<{ uri: string; headers?: Record<string, string> } | null>;
+  consent(id: string): Promise<Outcome<Unreachable | { reason: 'forbidden' | 'not_found' }, { consent: Consent }>>;
+}

@@ -1,0 +1,131 @@
+import type {
+  ConsentMethod,
+  ConsentSummary,
+  Duplicate,
+  ExtinguisherSpec,
+  FieldReasons,
+  Market,
+  Notice,
+  PhotoRef,
+  Region,
+  RegionProgress,
+  SearchFilter,
+  Sensor,
+  SensorIdentity,
+  Shop,
+  User,
+} from '@domain';
+
+/** What an installer enters for one sensor. */
+export type SensorEntry = Omit<Sensor, 'rev' | 'installedBy' | 'installedAt' | 'deleted' | 'photos'> & {
+  photos: PhotoRef[];
+};
+
+/** What an installer collects for one consent. */
+export interface ConsentEntry {
+  id: string;
+  shopId: string;
+  /** The consent that the installer agreed to replace. */
+  replacesId: string | null;
+  privacyAgreed: boolean;
+  installAgreed: boolean;
+  signerName: string;
+  signerPhone: string;
+  method: ConsentMethod;
+  signature: PhotoRef | null;
+  signaturePoints: number | null;
+  paperPhoto: PhotoRef | null;
+  noticeVersion: number;
+}
+
+/** Which state of a sensor a form was opened on. Screens keep it with the draft and hand it back unread. */
+export interface EditBasis {
+  rev: number | null;
+  itemId: string | null;
+}
+
+export type Delivery = 'synced' | 'pending' | 'failed';
+
+export interface SensorView extends SensorEntry {
+  installedBy: string;
+  installedAt: string;
+  basis: EditBasis;
+  delivery: Delivery;
+}
+
+export interface ShopView extends Pick<Shop, 'id' | 'marketId' | 'name' | 'unitNo'> {
+  consent: ConsentSummary | null;
+  /** Refused work counts in neither. */
+  hasSensor: boolean;
+  hasConsent: boolean;
+}
+
+/** A shop in a list, with the sensor that matched the query, else its newest. */
+export interface ShopHit {
+  shop: ShopView;
+  sensor: SensorView | undefined;
+}
+
+/** The cache with the outbox laid over it. The store holds a new view object after each change. */
+export interface RecordsView {
+  /** False until a first download has finished. */
+  downloaded: boolean;
+  /** Each sorted by name; specs by volume. These keep their identity until they change. */
+  regions: readonly Region[];
+  markets: readonly Market[];
+  specs: readonly ExtinguisherSpec[];
+  notice: Notice | null;
+  market(id: string): Market | undefined;
+  /** For a new shop that was merged into an existing one, gives the existing one. */
+  shop(id: string): ShopView | undefined;
+  sensor(id: string): SensorView | undefined;
+  /** Newest first. */
+  sensorsOf(shopId: string): SensorView[];
+  findDuplicate(identity: Partial<SensorIdentity>, ownId: string): (Duplicate & { field: keyof SensorIdentity }) | null;
+  findShopNamed(marketId: string, name: string, exceptId?: string): ShopView | undefined;
+  /** The ids of the matching shops, by name. */
+  search(filter: SearchFilter): readonly string[];
+  hit(shopId: string, query: string): ShopHit | undefined;
+  progress(): RegionProgress[];
+}
+
+export type Change =
+  | { kind: 'new_shop'; shop: Pick<Shop, 'id' | 'marketId' | 'name' | 'unitNo'> }
+  | { kind: 'rename'; name: string }
+  | { kind: 'sensor'; sensor: SensorEntry }
+  | { kind: 'deletion'; serial: string }
+  | { kind: 'consent'; consent: ConsentEntry };
+
+export type Failure =
+  | { reason: 'network' | 'server' }
+  | { reason: 'name_conflict'; existing: Shop }
+  | { reason: 'duplicate_serial' | 'duplicate_mac'; existing: Duplicate }
+  | { reason: 'invalid'; fields: FieldReasons }
+  | { reason: 'photo_missing' | 'photo_refused'; photoId: string }
+  | { reason: 'shop_deleted' }
+  | { reason: 'stale'; current: Sensor }
+  | { reason: 'consent_conflict'; current: ConsentSummary | null }
+  | { reason: 'deleted' | 'forbidden' | 'edit_window_closed' | 'consent_erased' };
+
+/** An outbox item that the server has not confirmed, as Home shows it. */
+export interface UnsentWork {
+  id: string;
+  recordId: string;
+  shopId: string;
+  shopName: string;
+  author: Pick<User, 'id' | 'displayName'>;
+  change: Change;
+  failure: Failure | null;
+}
+
+export interface RecordsState {
+  view: RecordsView;
+  /** In saved order. */
+  unsent: readonly UnsentWork[];
+  /** Ids of stored items that cannot be read. They are kept until someone discards them. */
+  unreadable: readonly string[];
+  /** Shops with unsent work, plus unreadable items. */
+  pending: number;
+  lastSyncedAt: string | null;
+  lastRefreshedAt: string | null;
+}

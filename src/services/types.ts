@@ -71,3 +71,10 @@ export interface Remote {
   photoSource(photo: PhotoRef): Promise<{ uri: string; headers?: Record<string, string> } | null>;
   consent(id: string): Promise<Outcome<Unreachable | { reason: 'forbidden' | 'not_found' }, { consent: Consent }>>;
 }
+
+export interface Photos {
+  /** Copies an encoded image (a file:, blob: or data: URI) into the app's folder. Rejects when storage is full. */
+  keep(sourceUri: string, type: 'jpg' | 'png'): Promise<PhotoRef>;
+  /** Deletes the file, unless a draft or an outbox item names it. */
+  release(photo: PhotoRef): void;
+}

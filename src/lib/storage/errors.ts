@@ -1,0 +1,16 @@
+/** Storage cannot be opened now. Nothing was changed, so trying again is safe. */
+export class StorageUnavailable extends Error {
+  constructor(
+    readonly reason: 'key_unreadable' | 'other_tab',
+    options?: ErrorOptions,
+  ) {
+    super(reason === 'other_tab' ? 'The app is open in another tab.' : 'The storage key cannot be read.', options);
+  }
+}
+
+/** A write failed, usually for lack of space. What was stored before is unchanged. */
+export class WriteFailed extends Error {
+  constructor(cause: unknown) {
+    super('Storage refused a write.', { cause });
+  }
+}

@@ -1,0 +1,31 @@
+@import 'tailwindcss/theme.css' layer(theme);
+@import 'tailwindcss/preflight.css' layer(base);
+@import 'tailwindcss/utilities.css' source('./src');
+@import 'nativewind/theme';
+
+/* The values come from src/lib/palette.ts at run time, since icons and drawings need them as strings too. */
+@theme inline {
+  --color-*: initial;
+  --color-page: var(--page);
+  --color-card: var(--card);
+  --color-sunken: var(--sunken);
+  --color-ink: var(--ink);
+  --color-muted: var(--muted);
+  --color-line: var(--line);
+  --color-outline: var(--outline);
+  --color-primary: var(--primary);
+  --color-on-primary: var(--on-primary);
+  --color-danger: var(--danger);
+  --color-danger-soft: var(--danger-soft);
+  --color-warning: var(--warning);
+  --color-warning-soft: var(--warning-soft);
+  --color-success: var(--success);
+  --color-success-soft: var(--success-soft);
+  --color-night: var(--night);
+  --color-on-night: var(--on-night);
+  --color-scrim: var(--scrim);
+
+  /* Phones pick a bundled font by family alone, so each weight is a family. */
+  --font-regular: Inter_400Regular, sans-serif;
+  --font-strong: Inter_600SemiBold, sans-serif;
+}

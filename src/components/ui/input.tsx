@@ -1,0 +1,68 @@
+import { createInput } from '@gluestack-ui/core/input/creator';
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import { type ReactNode, type Ref, useState } from 'react';
+import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
+
+import { usePalette } from '@/hooks/use-palette';
+
+const BaseInput = createInput({ Root: View, Input: TextInput, Slot: Pressable, Icon: View });
+
+export const controlFrame = tva({
+  base: 'min-h-12 flex-row items-center rounded-lg border border-outline bg-card',
+  variants: {
+    focused: { true: 'border-primary' },
+    invalid: { true: 'border-danger' },
+    readOnly: { true: 'border-line bg-sunken' },
+  },
+});
+
+const textStyle = tva({
+  base: 'min-h-12 w-0 grow rounded-lg px-3 py-2 text-ink',
+  variants: { large: { true: 'font-strong text-xl', false: 'font-regular text-base' } },
+});
+
+export interface InputProps extends Omit<TextInputProps, 'className' | 'style'> {
+  'aria-label': string;
+  invalid?: boolean;
+  large?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({
+  invalid,
+  large = false,
+  leading,
+  trailing,
+  ref,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactNode {
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const { readOnly } = props;
+  return (
+    <BaseInput isInvalid={invalid} isReadOnly={readOnly} className={controlFrame({ focused, invalid, readOnly })}>
+      {leading}
+      <BaseInput.Input
+        // gluestack types this ref as the input's props, though it receives the input.
+        ref={ref as Ref<TextInputProps>}
+        autoCorrect={false}
+        placeholderTextColor={palette.muted}
+        className={textStyle({ large })}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        {...props}
+      />
+      {trailing}
+    </BaseInput>
+  );
+}

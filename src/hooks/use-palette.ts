@@ -1,0 +1,5 @@
+import { useColorScheme } from 'react-native';
+
+import { type Palette, PALETTES } from '@/lib/palette';
+
+export const usePalette = (): Palette => PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];

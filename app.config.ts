@@ -1,0 +1,73 @@
+import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
+
+import { version } from './package.json';
+
+const { APP_ID } = z
+  .object({
+    APP_ID: z
+      .string()
+      .regex(/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/, 'Use the form com.example.sensorregistry')
+      .default('com.example.sensorregistry'),
+  })
+  .parse(process.env);
+
+// Expo compiles this file alone, so it cannot import src/lib/palette.ts. A test holds these to it.
+const COLOURS = { primary: '#334155', lightPage: '#f3f4f6', darkPage: '#111827' };
+
+const cameraPermission = 'The camera scans sensor labels, and photographs installations and signed consent forms.';
+const photosPermission = 'You can attach photos of an installation that are already in your library.';
+const savePhotosPermission = 'If you turn it on in Settings, installation photos are also saved to your library.';
+
+const config: ExpoConfig = {
+  name: 'Sensor Registry',
+  slug: 'sensor-registry',
+  scheme: 'sensor-registry',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: COLOURS.primary,
+    },
+    // The storage key never leaves the phone, so a restored store could not be read. Signatures stay out of the cloud.
+    allowBackup: false,
+    // The system picker needs no read access, and saving needs only write access.
+    blockedPermissions: [
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'ACCESS_MEDIA_LOCATION',
+      'READ_MEDIA_AUDIO',
+      'READ_MEDIA_IMAGES',
+      'READ_MEDIA_VIDEO',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    ['expo-media-library', { photosPermission, savePhotosPermission, granularPermissions: [] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: COLOURS.lightPage,
+        dark: { backgroundColor: COLOURS.darkPage },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,59 @@
+import type { LoginRequest, SignedIn, User } from '@domain';
+
+import { Refusal } from '../refusal';
+import { isoTime, type Registry } from '../registry';
+import { hashToken, newToken } from './tokens';
+import { findUser, toUser } from './users';
+
+const SESSION_MS = 30 * 24 * 60 * 60 * 1000;
+/** Use is noted this seldom, so that reading does not turn into writing. */
+const NOTE_USE_EVERY_MS = 60 * 1000;
+
+export async function signIn({ database, passwords, now }: Registry, login: LoginRequest): Promise<SignedIn> {
+  const checkedHash = (await findUser(database.db, login.email))?.passwordHash;
+  if (!(await passwords.matches(login.password, checkedHash))) throw new Refusal({ error: 'invalid_credentials' });
+
+  return database.write(async (db) => {
+    // The password may have been replaced while the old one was being checked.
+    const user = await findUser(db, login.email);
+    if (!user || user.passwordHash !== checkedHash) throw new Refusal({ error: 'invalid_credentials' });
+    if (!user.active) throw new Refusal({ error: 'account_disabled' });
+    const token = newToken();
+    await db
+      .deleteFrom('sessions')
+      .where('lastUsedAt', '<', isoTime(now() - SESSION_MS))
+      .execute();
+    await db
+      .insertInto('sessions')
+      .values({ tokenHash: hashToken(token), userId: user.id, lastUsedAt: isoTime(now()) })
+      .execute();
+    return { token, user: toUser(user) };
+  });
+}
+
+export async function authenticate({ database, now }: Registry, token: string): Promise<User> {
+  const tokenHash = hashToken(token);
+  const session = await database.db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('lastUsedAt')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  const idleMs = session ? now() - Date.parse(session.lastUsedAt) : Infinity;
+  if (!session || idleMs > SESSION_MS) throw new Refusal({ error: 'unauthorized' });
+  if (!session.active) throw new Refusal({ error: 'account_disabled' });
+
+  if (idleMs >= NOTE_USE_EVERY_MS) {
+    const use = { lastUsedAt: isoTime(now()) };
+    // Not awaited: a running import or a full disk must not stop phones from reading. The next request tries again.
+    database
+      .write((db) => db.updateTable('sessions').set(use).where('tokenHash', '=', tokenHash).execute(), 'lazy')
+      .catch(() => {});
+  }
+  return toUser(session);
+}
+
+export async function signOut({ database }: Registry, token: string): Promise<void> {
+  await database.write((db) => db.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute());
+}

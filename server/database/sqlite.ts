@@ -1,0 +1,62 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type Sqlite from 'better-sqlite3';
+import { type DatabaseConnection, Kysely, sql, SqliteDialect, SqliteDriver, type TransactionSettings } from 'kysely';
+
+import { type Commit, type Engine, type Work, WRITE_LOCK_TIMEOUT_MS } from './engine';
+import type { Tables } from './tables';
+
+const READ_BUSY_TIMEOUT_MS = 5000;
+const LOCK_POLL_MS = 5;
+
+const isBusy = (error: unknown): boolean => String((error as { code?: string }).code).startsWith('SQLITE_BUSY');
+
+export function sqliteEngine(file: Sqlite.Database): Engine {
+  file.pragma(`busy_timeout = ${READ_BUSY_TIMEOUT_MS}`);
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+  file.pragma('secure_delete = ON');
+
+  const statements = new Map<string, Sqlite.Statement>();
+  const prepare = (text: string): Sqlite.Statement =>
+    statements.get(text) ?? statements.set(text, file.prepare(text)).get(text)!;
+  const config = { database: { prepare, close: () => void file.close() } };
+
+  let nextCommit: Commit = 'durable';
+
+  class LockingDriver extends SqliteDriver {
+    override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+      if (settings?.accessMode === 'read only') return super.beginTransaction(connection);
+      // SQLite's own wait for the lock would stop the event loop for as long as an import runs.
+      file.exec(`pragma synchronous = ${nextCommit === 'lazy' ? 'NORMAL' : 'FULL'}; pragma busy_timeout = 0`);
+      try {
+        prepare('begin immediate').run();
+      } finally {
+        file.exec(`pragma busy_timeout = ${READ_BUSY_TIMEOUT_MS}`);
+      }
+    }
+  }
+
+  const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new LockingDriver(config) });
+  const db = new Kysely<Tables>({ dialect });
+
+  return {
+    db,
+    async exclusively<Result>(work: Work<Result>, commit: Commit) {
+      const deadline = performance.now() + WRITE_LOCK_TIMEOUT_MS;
+      nextCommit = commit;
+      for (;;) {
+        try {
+          return await db.transaction().execute(work);
+        } catch (error) {
+          if (!isBusy(error) || performance.now() > deadline) throw error;
+          await sleep(LOCK_POLL_MS);
+        }
+      }
+    },
+    async scrub() {
+      await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    },
+  };
+}

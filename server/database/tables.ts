@@ -1,0 +1,92 @@
+import type { ConsentMethod, EntryMethod, Phase, Role } from '@domain';
+import type { Kysely } from 'kysely';
+
+// Flags are 0 or 1 and times are ISO text, because those are read and written alike by both engines.
+export type Flag = 0 | 1;
+export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
+
+/** A row that phones download. `seq` is its place in the order of changes. */
+interface Synced {
+  seq: number;
+}
+
+export interface Tables {
+  migrations: { version: number };
+  changes: { seq: number; token: string };
+  users: { id: string; email: string; role: Role; displayName: string; active: Flag; passwordHash: string };
+  sessions: { tokenHash: string; userId: string; lastUsedAt: string };
+  passwordResets: { tokenHash: string; userId: string; expiresAt: string };
+  regions: Synced & { id: string; name: string };
+  /** `code` is the import's `market_id`, or the empty string. */
+  markets: Synced & { id: string; regionId: string; name: string; code: string };
+  specs: Synced & { id: string; label: string; maxVolumeL: number };
+  notices: Synced & { version: number; privacy: string; installation: string };
+  shops: Synced & {
+    id: string;
+    marketId: string;
+    name: string;
+    nameKey: string;
+    unitNo: string | null;
+    createdBy: string;
+    createdAt: string;
+    updatedAt: string;
+    deleted: Flag;
+    consentId: string | null;
+    consentErasedAt: string | null;
+  };
+  /** Every name that a list has brought in, so that importing it again undoes no rename or deletion. */
+  importedShops: { marketId: string; nameKey: string };
+  sensors: Synced & {
+    id: string;
+    rev: number;
+    shopId: string;
+    serial: string;
+    mac: string;
+    ratedVoltageV: number;
+    ratedCurrentA: number;
+    phase: Phase;
+    entryMethod: EntryMethod;
+    installedBy: string;
+    installedAt: string;
+    deleted: Flag;
+  };
+  panels: {
+    id: string;
+    sensorId: string;
+    widthMm: number;
+    heightMm: number;
+    depthMm: number;
+    protectedVolumeL: number;
+    extinguisherSpecId: string;
+  };
+  photos: {
+    id: string;
+    ownerType: 'sensor' | 'consent';
+    ownerId: string;
+    position: number;
+    objectKey: string;
+    takenAt: string;
+  };
+  consents: Synced & {
+    id: string;
+    shopId: string;
+    replacesId: string | null;
+    privacyAgreed: Flag;
+    installAgreed: Flag;
+    signerName: string;
+    signerPhone: string;
+    method: ConsentMethod;
+    signatureKey: string | null;
+    signaturePoints: number | null;
+    paperPhotoId: string | null;
+    noticeVersion: number;
+    signedAt: string;
+    collectedBy: string;
+    complete: Flag;
+    erased: Flag;
+  };
+  uploads: { objectKey: string; userId: string };
+  appliedWrites: { key: string; target: string; userId: string; recordId: string; answer: string };
+}
+
+export type Db = Kysely<Tables>;

@@ -1,0 +1,78 @@
+import compress from '@fastify/compress';
+import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+
+import type { Mailer } from '../accounts/mail';
+import { resetPage } from '../accounts/reset-page';
+import { requireSession, signInRoutes } from '../accounts/routes';
+import { consentRoutes } from '../consents/routes';
+import { mediaRoutes } from '../media/routes';
+import { newestChange } from '../meta/cursor';
+import { metaRoutes } from '../meta/routes';
+import { NOT_JSON, Refusal } from '../refusal';
+import type { Registry } from '../registry';
+import { sensorRoutes } from '../sensors/routes';
+import { shopRoutes } from '../shops/routes';
+import { answerBrokenHttp, answerError } from './errors';
+import { addHeaders } from './headers';
+import { webApp } from './web-app';
+
+export const MAX_BODY_BYTES = 64 * 1024;
+/** Long enough for the largest upload on a poor link. */
+const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
+
+export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
+  mailer?: Mailer;
+  /** The folder of the web build. */
+  webFolder?: string;
+}
+
+/** Whatever the stated type: clients label even an empty body in many ways. */
+function readBodiesAsJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('remove', 'remove');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'string' }, (request, text, done) => {
+    if (text === '') done(null, undefined);
+    else void parseJson(request, text as string, (error, body) => done(null, error ? NOT_JSON : body));
+  });
+}
+
+/** The route's pattern and never the URL, which may hold a reset token or an evidence key. */
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
+    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
+    done();
+  });
+}
+
+export function createApp(registry: Registry, { mailer, webFolder, ...options }: AppOptions = {}): FastifyInstance {
+  const app = fastify({
+    ...options,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    disableRequestLogging: true,
+    // The database outlives the listener, so a request that arrives during shutdown is simply answered.
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+    clientErrorHandler: answerBrokenHttp,
+  });
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(new Refusal({ error: 'not_found' }), request, reply));
+  readBodiesAsJson(app);
+  logRequests(app);
+  addHeaders(app, registry.now);
+  app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+
+  app.get('/health', async () => {
+    await newestChange(registry.database.db);
+    return { ok: true };
+  });
+  app.register((scope) => signInRoutes(scope, registry, mailer));
+  app.register(async (scope) => resetPage(scope, registry));
+  app.register(async (signedIn) => {
+    requireSession(signedIn, registry);
+    for (const routes of [metaRoutes, shopRoutes, sensorRoutes, consentRoutes]) routes(signedIn, registry);
+    signedIn.register((scope) => mediaRoutes(scope, registry));
+  });
+  if (webFolder) app.register((scope) => webApp(scope, webFolder));
+  return app;
+}

@@ -1,0 +1,50 @@
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+
+const SELF = "'self'";
+const LOCAL_FILES = ['blob:', 'data:'];
+/** The addresses that the Sign-in sheet accepts for another server. */
+const OTHER_SERVERS = ['https:', 'http://localhost:*', 'http://127.0.0.1:*'];
+
+// Written out, because the usual `upgrade-insecure-requests` would break plain HTTP on a local network.
+const CONTENT_POLICY = {
+  defaultSrc: [SELF],
+  // The QR decoder is WebAssembly.
+  scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+  // React Native for Web writes its styles into the page.
+  styleSrc: [SELF, "'unsafe-inline'"],
+  imgSrc: [SELF, ...LOCAL_FILES],
+  mediaSrc: [SELF, 'blob:'],
+  fontSrc: [SELF, 'data:'],
+  workerSrc: [SELF, 'blob:'],
+  connectSrc: [SELF, ...LOCAL_FILES, ...OTHER_SERVERS],
+  objectSrc: ["'none'"],
+  baseUri: [SELF],
+  formAction: [SELF],
+  frameAncestors: ["'none'"],
+};
+
+// Any origin may call: there are no cookies, so a page gets nothing without a token of its own.
+const CROSS_ORIGIN = { 'access-control-allow-origin': '*', 'access-control-expose-headers': 'Date, Retry-After' };
+const PREFLIGHT = {
+  'access-control-allow-methods': 'GET, POST, PUT, PATCH, DELETE',
+  'access-control-allow-headers': 'Authorization, Content-Type, Idempotency-Key',
+  'access-control-max-age': '7200',
+};
+
+export function addHeaders(app: FastifyInstance, now: () => number): void {
+  app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    strictTransportSecurity: { includeSubDomains: false },
+    xFrameOptions: { action: 'deny' },
+  });
+
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    // Phones correct their clocks by `Date`.
+    reply.headers(CROSS_ORIGIN).header('date', new Date(now()).toUTCString());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  app.options('*', (_request, reply) => reply.code(204).headers(PREFLIGHT).send());
+}

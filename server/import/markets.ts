@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+
+import { nameKey } from '@domain';
+
+import { recordChange } from '../database/changes';
+import type { Db, Tables } from '../database/tables';
+import { type Problems, quoted } from './problems';
+import type { ListedMarket } from './shop-list';
+
+type MarketRow = Tables['markets'];
+
+export interface PlacedMarkets {
+  ids: Map<ListedMarket, string>;
+  newRegions: number;
+  newMarkets: number;
+}
+
+const keyOf = (regionId: string, text: string): string => `${regionId}\n${nameKey(text)}`;
+
+function addTo<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
+  groups.set(key, [...(groups.get(key) ?? []), value]);
+}
+
+/**
+ * Which stored market a listed one is: undefined for a new one, or why that cannot be told.
+ * `namesakes` are the stored markets of its region and name, and `twins` the list's others of that region and name.
+ */
+function identify(
+  listed: ListedMarket,
+  twins: ListedMarket[],
+  namesakes: MarketRow[],
+  sameCode: MarketRow | undefined,
+): MarketRow | string | undefined {
+  const name = quoted(listed.name);
+  if (listed.code === '') {
+    if (twins[0]) return `market ${name} has no market_id here, but has one on line ${twins[0].line}`;
+    return namesakes.length > 1 ? `this region has several markets named ${name}. Give its market_id` : namesakes[0];
+  }
+  if (sameCode)
+    return nameKey(sameCode.name) === nameKey(listed.name)
+      ? sameCode
+      : `market_id ${quoted(listed.code)} is ${name} here, but already belongs to ${quoted(sameCode.name)}`;
+  const withoutCode = namesakes.find(({ code }) => code === '');
+  if (withoutCode && twins.length > 0)
+    return `market ${name} was imported without a market_id. First import a row that gives it its own, alone`;
+  return withoutCode;
+}
+
+/** Finds or adds each listed market and its region. */
+export async function placeMarkets(db: Db, list: ListedMarket[], problems: Problems): Promise<PlacedMarkets> {
+  const placed: PlacedMarkets = { ids: new Map(), newRegions: 0, newMarkets: 0 };
+  const regions = await db.selectFrom('regions').selectAll().execute();
+  const regionIds = new Map(regions.map(({ id, name }) => [nameKey(name), id]));
+  const listedByName = new Map<string, ListedMarket[]>();
+  for (const listed of list) {
+    let id = regionIds.get(nameKey(listed.region));
+    if (!id) {
+      regionIds.set(nameKey(listed.region), (id = randomUUID()));
+      const region = { id, name: listed.region, seq: await recordChange(db) };
+      await db.insertInto('regions').values(region).execute();
+      placed.newRegions += 1;
+    }
+    addTo(listedByName, keyOf(id, listed.name), listed);
+  }
+
+  const byName = new Map<string, MarketRow[]>();
+  const byCode = new Map<string, MarketRow>();
+  for (const market of await db.selectFrom('markets').selectAll().execute()) {
+    addTo(byName, keyOf(market.regionId, market.name), market);
+    byCode.set(keyOf(market.regionId, market.code), market);
+  }
+
+  for (const listed of list) {
+    const { name, code } = listed;
+    const regionId = regionIds.get(nameKey(listed.region))!;
+    const twins = listedByName.get(keyOf(regionId, name))!.filter((other) => other !== listed);
+    let market = identify(listed, twins, byName.get(keyOf(regionId, name)) ?? [], byCode.get(keyOf(regionId, code)));
+    if (typeof market === 'string') {
+      problems.add(listed.line, market);
+      continue;
+    }
+    if (!market) {
+      market = { id: randomUUID(), regionId, name, code, seq: await recordChange(db) };
+      await db.insertInto('markets').values(market).execute();
+      placed.newMarkets += 1;
+    } else if (market.code === '' && code !== '') {
+      await db.updateTable('markets').set({ code }).where('id', '=', market.id).execute();
+    }
+    byCode.set(keyOf(regionId, code), market);
+    placed.ids.set(listed, market.id);
+  }
+  return placed;
+}

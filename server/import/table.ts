@@ -1,0 +1,75 @@
+import { nameKey } from '@domain';
+import Papa from 'papaparse';
+
+import { OperatorError } from '../operator-error';
+import type { Problems } from './problems';
+
+const HEADER_WITHIN_LINES = 50;
+
+export type Row<Column extends string> = Record<Column, string> & { line: number };
+
+interface Columns<Column extends string> {
+  required: readonly Column[];
+  optional?: readonly Column[];
+}
+
+/** So that "Max volume (L)" is `max_volume_l`. */
+const headingKey = (heading: string): string => nameKey(heading).replace(/[^\p{L}\p{N}]/gu, '');
+
+const isBlank = (cell: string): boolean => cell.trim() === '';
+
+/** The separator is detected on the header alone, since a title or a decimal comma would mislead the library. */
+function findHeader(lines: string[], required: readonly string[]): { index: number; delimiter: string } {
+  let lacking = required;
+  for (const [index, line] of lines.entries()) {
+    const { data, meta } = Papa.parse<string[]>(line, { delimitersToGuess: [',', ';', '\t', '|'] });
+    const headings = (data[0] ?? []).map(headingKey);
+    const missing = required.filter((column) => !headings.includes(headingKey(column)));
+    if (missing.length === 0) return { index, delimiter: meta.delimiter };
+    if (missing.length < lacking.length) lacking = missing;
+  }
+  throw new OperatorError(
+    `Nothing was imported: no header row names the column${lacking.length > 1 ? 's' : ''} ${lacking.join(', ')}. ` +
+      `The header needs ${required.join(', ')}, separated by commas, semicolons or tabs.`,
+  );
+}
+
+/** The rows under the header, each with its line in the file. A column that is absent reads as empty. */
+export function readTable<Column extends string>(
+  text: string,
+  { required, optional = [] }: Columns<Column>,
+  problems: Problems,
+): Row<Column>[] {
+  const content = text.replace(/\r\n?/g, '\n');
+  const top = content.split('\n', HEADER_WITHIN_LINES);
+  const { index, delimiter } = findHeader(top, required);
+  const start = top.slice(0, index).reduce((length, line) => length + line.length + 1, 0);
+  const { data, errors } = Papa.parse<string[]>(content.slice(start), { delimiter, newline: '\n' });
+
+  const headings = data[0]!.map(headingKey);
+  const places = [...required, ...optional].map((column) => [column, headings.indexOf(headingKey(column))] as const);
+  for (const [column, place] of places)
+    if (headings.lastIndexOf(headingKey(column)) !== place) problems.add(index + 1, `two columns are named ${column}`);
+  const isHeader = (cells: string[]): boolean =>
+    places.every(([, place]) => place < 0 || headingKey(cells[place] ?? '') === headings[place]);
+  const misquoted = new Set(errors.map(({ row }) => row));
+
+  const rows: Row<Column>[] = [];
+  let nextLine = index + 1;
+  for (const [number, cells] of data.entries()) {
+    const line = nextLine;
+    nextLine += cells.reduce((lines, cell) => lines + (cell.match(/\n/g)?.length ?? 0), 1);
+    if (misquoted.has(number)) problems.add(line, 'a quotation mark is not closed, or has text right after it');
+    else if (!cells.slice(headings.length).every(isBlank))
+      problems.add(
+        line,
+        `more cells than the header has. Put a value that holds ${JSON.stringify(delimiter)} in quotes`,
+      );
+    else if (!cells.every(isBlank) && !isHeader(cells)) {
+      const row: Record<string, string | number> = { line };
+      for (const [column, place] of places) row[column] = cells[place] ?? '';
+      rows.push(row as Row<Column>);
+    }
+  }
+  return rows;
+}

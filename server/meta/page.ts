@@ -1,0 +1,61 @@
+import type { Meta } from '@domain';
+import { type Expression, sql, type SqlBool } from 'kysely';
+
+import { latestNotice } from '../consents/notices';
+import type { Db } from '../database/tables';
+import { readSensors } from '../sensors/read';
+import { readShops } from '../shops/read';
+import { newestChange, readCursor, writeCursor } from './cursor';
+
+/** The most shops, and the most sensors, in one answer. Building it holds up other requests, so it is kept small. */
+export const PAGE_ROWS = 2000;
+
+async function pageEnd(db: Db, start: number, newest: number): Promise<number> {
+  let end = newest;
+  if (end - start <= PAGE_ROWS) return end;
+  for (const table of ['shops', 'sensors'] as const) {
+    const last = await db
+      .selectFrom(table)
+      .select('seq')
+      .where('seq', '>', start)
+      .orderBy('seq')
+      .limit(1)
+      .offset(PAGE_ROWS - 1)
+      .executeTakeFirst();
+    end = Math.min(end, last?.seq ?? end);
+  }
+  return end;
+}
+
+/** `db` must be a snapshot, so that the rows and the cursor describe one moment. */
+export async function readMetaPage(db: Db, since: string): Promise<Omit<Meta, 'user'>> {
+  const position = since === '' ? 0 : await readCursor(db, since);
+  const start = position ?? 0;
+  const newest = await newestChange(db);
+  const end = await pageEnd(db, start, newest.seq);
+  const onPage = (table: string): Expression<SqlBool> =>
+    sql`${sql.ref(`${table}.seq`)} between ${start + 1} and ${end}`;
+  const { seq: noticeSeq, ...notice } = await latestNotice(db);
+
+  return {
+    regions: await db.selectFrom('regions').select(['id', 'name']).where(onPage('regions')).orderBy('seq').execute(),
+    markets: await db
+      .selectFrom('markets')
+      .select(['id', 'regionId', 'name'])
+      .where(onPage('markets'))
+      .orderBy('seq')
+      .execute(),
+    specs: await db
+      .selectFrom('specs')
+      .select(['id', 'label', 'maxVolumeL'])
+      .where(onPage('specs'))
+      .orderBy('seq')
+      .execute(),
+    shops: await readShops(db, () => onPage('shops')),
+    sensors: await readSensors(db, () => onPage('sensors')),
+    notice: start === 0 || (noticeSeq > start && noticeSeq <= end) ? notice : null,
+    cursor: writeCursor(end, newest),
+    more: end < newest.seq,
+    reset: position === null,
+  };
+}

@@ -1,0 +1,56 @@
+import type { Sensor } from '@domain';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+
+import type { Db, Tables } from '../database/tables';
+
+type SensorFilter = (sensor: ExpressionBuilder<Tables, 'sensors'>) => Expression<SqlBool>;
+
+/** Sensors with their panels and photos. */
+export async function readSensors(db: Db, filter: SensorFilter): Promise<Sensor[]> {
+  const chosen = db.selectFrom('sensors').where(filter);
+  const rows = await chosen
+    .innerJoin('panels', 'panels.sensorId', 'sensors.id')
+    .selectAll('sensors')
+    .select(['panels.id as panelId', 'widthMm', 'heightMm', 'depthMm', 'protectedVolumeL', 'extinguisherSpecId'])
+    .execute();
+  if (rows.length === 0) return [];
+
+  const sensors = new Map<string, Sensor>();
+  for (const row of rows)
+    sensors.set(row.id, {
+      id: row.id,
+      rev: row.rev,
+      shopId: row.shopId,
+      serial: row.serial,
+      mac: row.mac,
+      ratedVoltageV: row.ratedVoltageV,
+      ratedCurrentA: row.ratedCurrentA,
+      phase: row.phase,
+      entryMethod: row.entryMethod,
+      installedBy: row.installedBy,
+      installedAt: row.installedAt,
+      deleted: row.deleted === 1,
+      panel: {
+        id: row.panelId,
+        widthMm: row.widthMm,
+        heightMm: row.heightMm,
+        depthMm: row.depthMm,
+        protectedVolumeL: row.protectedVolumeL,
+        extinguisherSpecId: row.extinguisherSpecId,
+      },
+      photos: [],
+    });
+
+  const photos = await db
+    .selectFrom('photos')
+    .select(['ownerId', 'position', 'id', 'objectKey', 'takenAt'])
+    .where('ownerId', 'in', chosen.select('sensors.id'))
+    .where('ownerType', '=', 'sensor')
+    .execute();
+  for (const { ownerId, position, id, objectKey, takenAt } of photos)
+    sensors.get(ownerId)!.photos[position] = { id, objectKey, takenAt };
+  return [...sensors.values()];
+}
+
+export const findSensor = async (db: Db, id: string): Promise<Sensor | undefined> =>
+  (await readSensors(db, (sensor) => sensor('sensors.id', '=', id)))[0];

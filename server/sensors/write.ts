@@ -1,0 +1,105 @@
+import { editLock, type FieldReasons, mayDeleteSensors, type Sensor, type SensorRequest, specFits } from '@domain';
+import { sql } from 'kysely';
+
+import { recordChange } from '../database/changes';
+import type { Db } from '../database/tables';
+import type { Write } from '../http/write-route';
+import { requireFiles } from '../media/access';
+import { Refusal, refuseIfAny } from '../refusal';
+import { notAfter } from '../registry';
+import { findLiveShopRow } from '../shops/read';
+import { findSensor } from './read';
+
+async function checkReferences(db: Db, { shopId, panel }: SensorRequest): Promise<void> {
+  const fields: FieldReasons = {};
+  if (!(await findLiveShopRow(db, shopId))) fields.shopId = 'unknown';
+  const spec = await db
+    .selectFrom('specs')
+    .select('maxVolumeL')
+    .where('id', '=', panel.extinguisherSpecId)
+    .executeTakeFirst();
+  if (!spec) fields['panel.extinguisherSpecId'] = 'unknown';
+  else if (!specFits(spec, panel.protectedVolumeL)) fields['panel.extinguisherSpecId'] = 'spec_too_small';
+  refuseIfAny(fields);
+}
+
+function checkRevision({ user, nowMs }: Write, current: Sensor | undefined, baseRev: number | null): void {
+  if (current ? current.deleted : baseRev !== null) throw new Refusal({ error: 'deleted' });
+  if (!current) return;
+  const lock = editLock(user, current, nowMs);
+  if (lock) throw new Refusal({ error: lock });
+  if (current.rev !== baseRev) throw new Refusal({ error: 'stale', current });
+}
+
+async function checkDuplicates(db: Db, id: string, request: SensorRequest): Promise<void> {
+  for (const field of ['serial', 'mac'] as const) {
+    const existing = await db
+      .selectFrom('sensors')
+      .innerJoin('shops', 'shops.id', 'sensors.shopId')
+      .select(['sensors.id as sensorId', 'shopId', 'name as shopName'])
+      .where(field, '=', request[field])
+      // A literal, which the planner needs to see in order to use the partial index.
+      .where('sensors.deleted', '=', sql.lit(0))
+      .executeTakeFirst();
+    if (existing && existing.sensorId !== id) throw new Refusal({ error: `duplicate_${field}`, existing });
+  }
+}
+
+async function storeSensor(db: Db, { panel, photos, ...sensor }: Sensor): Promise<void> {
+  const row = { ...sensor, deleted: 0 as const, seq: await recordChange(db) };
+  if (sensor.rev === 1) {
+    await db.insertInto('sensors').values(row).execute();
+  } else {
+    await db.deleteFrom('panels').where('sensorId', '=', sensor.id).execute();
+    await db.deleteFrom('photos').where('ownerId', '=', sensor.id).where('ownerType', '=', 'sensor').execute();
+    await db.updateTable('sensors').set(row).where('id', '=', sensor.id).execute();
+  }
+  await db
+    .insertInto('panels')
+    .values({ ...panel, sensorId: sensor.id })
+    .execute();
+  await db
+    .insertInto('photos')
+    .values(photos.map((photo, position) => ({ ...photo, ownerType: 'sensor', ownerId: sensor.id, position })))
+    .execute();
+}
+
+/** The checks stand in the order that the API promises. */
+export async function saveSensor(write: Write, id: string, request: SensorRequest): Promise<Sensor & SensorRequest> {
+  const { db, media, user, nowMs } = write;
+  const { baseRev, ...fields } = request;
+  await checkReferences(db, request);
+  const current = await findSensor(db, id);
+  checkRevision(write, current, baseRev);
+  await checkDuplicates(db, id, request);
+  requireFiles(
+    media,
+    request.photos.map(({ objectKey }) => objectKey),
+  );
+
+  const sensor: Sensor = {
+    id,
+    ...fields,
+    rev: (current?.rev ?? 0) + 1,
+    installedBy: current?.installedBy ?? user.id,
+    installedAt: current?.installedAt ?? notAfter(request.installedAt, nowMs),
+    deleted: false,
+    photos: request.photos.map((photo) => ({ ...photo, takenAt: notAfter(photo.takenAt, nowMs) })),
+  };
+  await storeSensor(db, sensor);
+  return { ...sensor, baseRev };
+}
+
+export async function deleteSensor({ db, user }: Write, id: string): Promise<Sensor> {
+  if (!mayDeleteSensors(user)) throw new Refusal({ error: 'forbidden' });
+  const sensor = await findSensor(db, id);
+  if (!sensor) throw new Refusal({ error: 'not_found', message: 'No sensor has this id.' });
+  if (sensor.deleted) return sensor;
+  const rev = sensor.rev + 1;
+  await db
+    .updateTable('sensors')
+    .set({ deleted: 1, rev, seq: await recordChange(db) })
+    .where('id', '=', id)
+    .execute();
+  return { ...sensor, rev, deleted: true };
+}

@@ -1,0 +1,54 @@
+import { nameKey } from '@domain';
+import { sql } from 'kysely';
+
+import type { Db, Tables } from '../database/tables';
+import { OperatorError } from '../operator-error';
+import { isoTime, type Registry } from '../registry';
+import { findShopRow } from './read';
+import { changeShop } from './write';
+
+export interface ListedShop {
+  id: string;
+  region: string;
+  market: string;
+  name: string;
+  unitNo: string | null;
+}
+
+/** Shops whose name contains the text, matched as the app matches names. */
+export async function listShops({ database }: Registry, text = ''): Promise<ListedShop[]> {
+  const pattern = `%${nameKey(text).replace(/[\\%_]/g, '\\$&')}%`;
+  return database.db
+    .selectFrom('shops')
+    .innerJoin('markets', 'markets.id', 'shops.marketId')
+    .innerJoin('regions', 'regions.id', 'markets.regionId')
+    .select(['shops.id', 'regions.name as region', 'markets.name as market', 'shops.name', 'unitNo'])
+    .where('deleted', '=', 0)
+    .where(sql<boolean>`"nameKey" like ${pattern} escape '\\'`)
+    .orderBy('region')
+    .orderBy('market')
+    .orderBy('nameKey')
+    .execute();
+}
+
+export async function requireShop(db: Db, id: string): Promise<Tables['shops']> {
+  const shop = await findShopRow(db, id.trim().toLowerCase());
+  if (!shop) throw new OperatorError(`No shop has the id ${id}. "shop list" shows the ids.`);
+  return shop;
+}
+
+/** Returns the shop's name. */
+export const deleteShop = ({ database, now }: Registry, id: string): Promise<string> =>
+  database.write(async (db) => {
+    const shop = await requireShop(db, id);
+    const sensor = await db
+      .selectFrom('sensors')
+      .select('serial')
+      .where('shopId', '=', shop.id)
+      .where('deleted', '=', 0)
+      .executeTakeFirst();
+    if (sensor)
+      throw new OperatorError(`${shop.name} has a sensor (${sensor.serial}). A manager must move or delete it first.`);
+    if (!shop.deleted) await changeShop(db, shop.id, { deleted: 1, updatedAt: isoTime(now()) });
+    return shop.name;
+  });

@@ -1,0 +1,73 @@
+import { nameKey, type NewShopRequest, type Shop } from '@domain';
+
+import { recordChange } from '../database/changes';
+import type { Db, Tables } from '../database/tables';
+import type { Write } from '../http/write-route';
+import { invalid, Refusal } from '../refusal';
+import { isoTime } from '../registry';
+import { findLiveShopRow, findShopRow, readShop, readShops } from './read';
+
+type ShopRow = Tables['shops'];
+
+export const newShopRow = (shop: NewShopRequest, createdBy: string, time: string, seq: number): ShopRow => ({
+  id: shop.id,
+  marketId: shop.marketId,
+  name: shop.name,
+  nameKey: nameKey(shop.name),
+  unitNo: shop.unitNo,
+  createdBy,
+  createdAt: time,
+  updatedAt: time,
+  deleted: 0,
+  consentId: null,
+  consentErasedAt: null,
+  seq,
+});
+
+/** Every change to a shop goes through here, so that phones hear of it. */
+export async function changeShop(db: Db, id: string, change: Partial<ShopRow>): Promise<void> {
+  const seq = change.seq ?? (await recordChange(db));
+  await db
+    .updateTable('shops')
+    .set({ ...change, seq })
+    .where('id', '=', id)
+    .execute();
+}
+
+async function requireFreeName(db: Db, id: string, marketId: string, name: string): Promise<void> {
+  const [existing] = await readShops(db, (shop) =>
+    shop.and([
+      shop('marketId', '=', marketId),
+      shop('nameKey', '=', nameKey(name)),
+      // A literal, which the planner needs to see in order to use the partial index.
+      shop('deleted', '=', shop.lit(0)),
+    ]),
+  );
+  if (existing && existing.id !== id) throw new Refusal({ error: 'name_conflict', existing });
+}
+
+export async function addShop({ db, user, nowMs }: Write, shop: NewShopRequest): Promise<Shop> {
+  const market = await db.selectFrom('markets').select('id').where('id', '=', shop.marketId).executeTakeFirst();
+  if (!market) throw invalid({ marketId: 'unknown' });
+
+  const earlier = await findShopRow(db, shop.id);
+  if (earlier && earlier.marketId !== shop.marketId) throw invalid({ id: 'taken' });
+  if (earlier?.deleted) throw new Refusal({ error: 'deleted' });
+  // The same id again is a repeat. It changes nothing, so it cannot undo a rename made since.
+  if (!earlier) {
+    await requireFreeName(db, shop.id, shop.marketId, shop.name);
+    await db
+      .insertInto('shops')
+      .values(newShopRow(shop, user.id, isoTime(nowMs), await recordChange(db)))
+      .execute();
+  }
+  return readShop(db, shop.id);
+}
+
+export async function renameShop({ db, nowMs }: Write, id: string, name: string): Promise<Shop> {
+  const shop = await findLiveShopRow(db, id);
+  if (!shop) throw invalid({ id: 'unknown' });
+  await requireFreeName(db, id, shop.marketId, name);
+  await changeShop(db, id, { name, nameKey: nameKey(name), updatedAt: isoTime(nowMs) });
+  return readShop(db, id);
+}

@@ -1,5 +1,5 @@
 import compress from '@fastify/compress';
-import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 
 import type { Mailer } from '../accounts/mail';
 import { resetPage } from '../accounts/reset-page';
@@ -49,7 +49,7 @@ export function createApp(registry: Registry, { mailer, webFolder, ...options }:
     ...options,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     // The database outlives the listener, so a request that arrives during shutdown is simply answered.
     return503OnClosing: false,
     frameworkErrors: answerError,

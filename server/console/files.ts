@@ -1,0 +1,40 @@
+import { readFileSync, statSync } from 'node:fs';
+
+import { analyse } from 'chardet';
+import { decode, encodingExists } from 'iconv-lite';
+
+import { OperatorError } from '../operator-error';
+
+const MAX_FILE_MB = 50;
+/** What spreadsheets save, under the detector's names. iconv-lite reads EUC-KR as its superset CP949. */
+const ENCODINGS: string[] = ['ASCII', 'UTF-8', 'UTF-16LE', 'UTF-16BE', 'EUC-KR'];
+const SURE_CONFIDENCE = 50;
+const ADVICE = 'Name it with --encoding (such as cp949 or utf-16le), or save the file as "CSV UTF-8".';
+
+function detectEncoding(bytes: Buffer, file: string): string {
+  const best = analyse(bytes).find(({ name }) => ENCODINGS.includes(name));
+  if (!best || best.confidence < SURE_CONFIDENCE)
+    throw new OperatorError(`The text encoding of ${file} cannot be told for sure. ${ADVICE}`);
+  return best.name;
+}
+
+/** A text file that the operator names, in the given encoding or the detected one. */
+export function readTextFile(file: string, givenEncoding?: string): string {
+  const found = statSync(file, { throwIfNoEntry: false });
+  if (!found || found.isDirectory()) throw new OperatorError(`There is no file ${file}.`);
+  if (found.size > MAX_FILE_MB * 1024 * 1024) throw new OperatorError(`${file} is larger than ${MAX_FILE_MB} MB.`);
+  if (/\.(xlsx?|ods|numbers|docx?|hwpx?|pdf)$/i.test(file))
+    throw new OperatorError(`${file} is not plain text. Save a list as CSV, and wording as a text file.`);
+  const bytes = readFileSync(file);
+  if (bytes.length === 0) throw new OperatorError(`${file} is empty.`);
+
+  const encoding = givenEncoding ?? detectEncoding(bytes, file);
+  if (!encodingExists(encoding)) throw new OperatorError(`There is no text encoding named ${encoding}.`);
+  const text = decode(bytes, encoding);
+  const unreadable = text.search(/[\ufffd\0]/);
+  if (unreadable >= 0) {
+    const line = text.slice(0, unreadable).split('\n').length;
+    throw new OperatorError(`Line ${line} of ${file} is not in the text encoding ${encoding}. ${ADVICE}`);
+  }
+  return text;
+}

@@ -1,0 +1,72 @@
+import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import { createTransport } from 'nodemailer';
+
+import type { Mailer } from '../accounts/mail';
+import { openRegistry } from '../open-registry';
+import { OperatorError } from '../operator-error';
+import type { Settings } from '../settings';
+import { createApp } from './app';
+
+const SHUTDOWN_GRACE_MS = 8000;
+const IDLE_SWEEP_MS = 50;
+
+interface ServeOptions {
+  webFolder: string;
+  /** In place of the mail server that the settings name. */
+  sendMail?: Mailer['send'];
+  logLevel?: 'info' | 'error';
+}
+
+function smtpSender({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer['send'] | undefined {
+  if (!SMTP_URL) return undefined;
+  const from = MAIL_FROM ?? `no-reply@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}`;
+  const transport = createTransport(SMTP_URL);
+  return (mail) => transport.sendMail({ from, ...mail });
+}
+
+function trustedProxies(setting: string): FastifyServerOptions['trustProxy'] {
+  if (setting === 'false') return false;
+  // `true` is one proxy. Trusting every hop would let a client choose its own address, and so dodge the rate limits.
+  const hops = setting === 'true' ? 1 : Number(setting);
+  return Number.isNaN(hops) ? setting : (_address, hop) => hop < hops;
+}
+
+/** Lets the requests under way finish. Whatever is cut off after that was never acknowledged, and is sent again. */
+function stopOnSignal(app: FastifyInstance, closeDatabase: () => Promise<void>): void {
+  let stopping = false;
+  async function stop(): Promise<void> {
+    if (stopping) return;
+    stopping = true;
+    setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
+    setTimeout(() => process.exit(), SHUTDOWN_GRACE_MS).unref();
+    await app.close();
+    await closeDatabase();
+    app.log.info('stopped');
+  }
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+}
+
+/** Resolves with the address once the server listens. It then runs until SIGINT or SIGTERM. */
+export async function serve(settings: Settings, options: ServeOptions): Promise<string> {
+  const registry = await openRegistry(settings);
+  let address = '';
+  const send = options.sendMail ?? smtpSender(settings);
+  const app = createApp(registry, {
+    // Through `process.stdout`, whose errors are ignored: a full disk under the log must not stop the server.
+    logger: { level: options.logLevel ?? 'info', base: null, stream: process.stdout },
+    trustProxy: trustedProxies(settings.TRUST_PROXY),
+    webFolder: options.webFolder,
+    mailer: send && { send, publicUrl: () => settings.PUBLIC_URL?.replace(/\/+$/, '') ?? address },
+  });
+
+  try {
+    address = await app.listen({ host: settings.HOST, port: settings.PORT });
+  } catch (error) {
+    await registry.database.close();
+    if ((error as { code?: string }).code !== 'EADDRINUSE') throw error;
+    throw new OperatorError(`Port ${settings.PORT} is in use. Stop what uses it, or choose another with PORT.`);
+  }
+  stopOnSignal(app, registry.database.close);
+  if (send && !settings.PUBLIC_URL) app.log.warn(`PUBLIC_URL is not set, so links in mails lead to ${address}`);
+  return address;
+}

@@ -14,7 +14,6 @@ import { sensorRoutes } from '../sensors/routes';
 import { shopRoutes } from '../shops/routes';
 import { answerBrokenHttp, answerError } from './errors';
 import { addHeaders } from './headers';
-import { webApp } from './web-app';
 
 export const MAX_BODY_BYTES = 64 * 1024;
 /** Long enough for the largest upload on a poor link. */
@@ -22,8 +21,6 @@ const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
 
 export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   mailer?: Mailer;
-  /** The folder of the web build. */
-  webFolder?: string;
 }
 
 /** Whatever the stated type: clients label even an empty body in many ways. */
@@ -44,7 +41,7 @@ function logRequests(app: FastifyInstance): void {
   });
 }
 
-export function createApp(registry: Registry, { mailer, webFolder, ...options }: AppOptions = {}): FastifyInstance {
+export function createApp(registry: Registry, { mailer, ...options }: AppOptions = {}): FastifyInstance {
   const app = fastify({
     ...options,
     bodyLimit: MAX_BODY_BYTES,
@@ -73,6 +70,5 @@ export function createApp(registry: Registry, { mailer, webFolder, ...options }:
     for (const routes of [metaRoutes, shopRoutes, sensorRoutes, consentRoutes]) routes(signedIn, registry);
     signedIn.register((scope) => mediaRoutes(scope, registry));
   });
-  if (webFolder) app.register((scope) => webApp(scope, webFolder));
   return app;
 }

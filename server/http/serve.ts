@@ -1,3 +1,5 @@
+import { setInterval, setTimeout } from 'node:timers';
+
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { createTransport } from 'nodemailer';
 
@@ -6,6 +8,7 @@ import { openRegistry } from '../open-registry';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { createApp } from './app';
+import { webApp } from './web-app';
 
 const SHUTDOWN_GRACE_MS = 8000;
 const IDLE_SWEEP_MS = 50;
@@ -55,9 +58,9 @@ export async function serve(settings: Settings, options: ServeOptions): Promise<
     // Through `process.stdout`, whose errors are ignored: a full disk under the log must not stop the server.
     logger: { level: options.logLevel ?? 'info', base: null, stream: process.stdout },
     trustProxy: trustedProxies(settings.TRUST_PROXY),
-    webFolder: options.webFolder,
     mailer: send && { send, publicUrl: () => settings.PUBLIC_URL?.replace(/\/+$/, '') ?? address },
   });
+  app.register((scope) => webApp(scope, options.webFolder));
 
   try {
     address = await app.listen({ host: settings.HOST, port: settings.PORT });

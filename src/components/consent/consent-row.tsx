@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { softGround } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useView } from '@/hooks/use-phone';
+
+import { consentStatus, STATUS_LOOKS } from './consent-status';
+
+export function ConsentRow({ shopId }: { shopId: string }): ReactNode {
+  const { t } = useTranslation();
+  const shop = useView().shop(shopId);
+  if (!shop) return null;
+  const status = consentStatus(shop.consent, shop.hasConsent);
+  const { tone, icon } = STATUS_LOOKS[status];
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${t('consent.title')}: ${t(`consent.status.${status}`)}`}
+      // Unlike push, this opens one screen for a double tap.
+      onPress={() => router.navigate(`/consent/${shop.id}`)}
+      className="flex-row items-center gap-3 rounded-xl bg-card p-4 shadow-xs active:bg-sunken"
+    >
+      <Icon as={icon} tone={tone} className={softGround({ tone, class: 'rounded-full p-2.5' })} />
+      <View className="flex-1">
+        <Text variant="strong">{t('consent.title')}</Text>
+        <Text variant="caption" tone={tone}>
+          {t(`consent.status.${status}`)}
+        </Text>
+      </View>
+      <Icon as={ChevronRight} tone="muted" />
+    </Pressable>
+  );
+}

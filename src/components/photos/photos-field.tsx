@@ -1,0 +1,96 @@
+import { PHOTO_COUNT, type PhotoRef } from '@domain';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { PhotoCamera } from '@/components/camera/photo-camera';
+import { Callout } from '@/components/common/callout';
+import { showToast } from '@/components/common/toast';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { useLibraryDenied } from '@/hooks/use-library-denied';
+import { type PickFailure, useLibraryPicker } from '@/hooks/use-library-picker';
+
+import { PhotoGrid } from './photo-grid';
+import { Picture } from './picture';
+
+export { Thumbnail } from './thumbnail';
+
+interface PhotosFieldProps {
+  recordId: string;
+  photos: PhotoRef[];
+  onAdd: (photo: PhotoRef) => void;
+  onRemove: (photo: PhotoRef) => void;
+  /** Android may kill the app behind the system picker: the form must be stored now. */
+  onLeaveApp: () => void;
+  readOnly?: boolean;
+}
+
+export function PhotosField(props: PhotosFieldProps): ReactNode {
+  return props.readOnly ? <PhotoGrid photos={props.photos} arriving={0} /> : <EditablePhotos {...props} />;
+}
+
+function EditablePhotos({ recordId, photos, onAdd, onRemove, onLeaveApp }: PhotosFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const libraryDenied = useLibraryDenied();
+  const [cameraOpen, setCameraOpen] = useState(false);
+  const [failure, setFailure] = useState<PickFailure | null>(null);
+  const room = PHOTO_COUNT.max - photos.length;
+  const { pick, arriving } = useLibraryPicker({
+    recordId,
+    room,
+    onAdd,
+    onFailure: (reason) => (reason === 'form_closed' ? showToast(t('photos.failure.form_closed')) : setFailure(reason)),
+  });
+
+  const openCamera = (): void => {
+    Keyboard.dismiss();
+    setFailure(null);
+    setCameraOpen(true);
+  };
+  const openLibrary = (): void => {
+    setFailure(null);
+    onLeaveApp();
+    pick();
+  };
+  const remove = (photo: PhotoRef): void => {
+    setFailure(null);
+    onRemove(photo);
+  };
+
+  const last = photos.at(-1);
+  const button = { variant: 'outline', disabled: arriving > 0, className: 'grow' } as const;
+  return (
+    <View className="gap-3">
+      <PhotoGrid photos={photos} arriving={arriving} onRemove={remove} />
+      {failure && <Callout tone="danger" message={t(`photos.failure.${failure}`, { max: PHOTO_COUNT.max })} />}
+      {room > 0 ? (
+        <View className="flex-row flex-wrap gap-2">
+          <Button {...button} icon={Camera} label={t('photos.take')} onPress={openCamera} />
+          {!libraryDenied && <Button {...button} icon={Images} label={t('photos.pick')} onPress={openLibrary} />}
+        </View>
+      ) : (
+        <Text variant="caption" tone="muted">
+          {t('photos.full')}
+        </Text>
+      )}
+      {cameraOpen && (
+        <PhotoCamera
+          title={t('photos.taken', { taken: photos.length, max: PHOTO_COUNT.max })}
+          full={room <= 0}
+          lastShot={
+            last && (
+              <View className="size-14 overflow-hidden rounded-lg border-2 border-on-night">
+                <Picture photo={last} label={t('photos.last')} fit="cover" />
+              </View>
+            )
+          }
+          onAdd={onAdd}
+          onClose={() => setCameraOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { PhotoRef } from '@domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { PhotoViewer } from './photo-viewer';
+import { Picture } from './picture';
+
+interface ThumbnailProps {
+  photo: PhotoRef;
+  label?: string;
+  fit?: 'cover' | 'contain';
+  /** Its size. */
+  className?: string;
+}
+
+/** A small picture that enlarges when tapped. */
+export function Thumbnail({ photo, label, fit = 'cover', className = 'size-24' }: ThumbnailProps): ReactNode {
+  const { t } = useTranslation();
+  const [enlarged, setEnlarged] = useState(false);
+  const name = label ?? t('photos.photo');
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={t('photos.enlarge', { name })}
+        onPress={() => setEnlarged(true)}
+        className={`overflow-hidden rounded-lg border border-line bg-sunken active:opacity-60 ${className}`}
+      >
+        <Picture photo={photo} label={name} fit={fit} />
+      </Pressable>
+      {enlarged && <PhotoViewer photo={photo} label={name} onClose={() => setEnlarged(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { PhotoRef } from '@domain';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { Remote } from '@/services/types';
+
+import { usePhone, useSyncStatus } from './use-phone';
+
+type Source = Awaited<ReturnType<Remote['photoSource']>>;
+
+/** Undefined while it is looked up; null when the picture cannot be had. Asks again when the connection returns. */
+export function usePhotoSource(photo: PhotoRef): { source: Source | undefined; onError: () => void } {
+  const { remote } = usePhone();
+  const online = useSyncStatus((status) => status.online);
+  const [found, setFound] = useState<{ id: string; source: Source }>();
+  const source = found?.id === photo.id ? found.source : undefined;
+
+  // A picture that is showing stays, also when the signal goes.
+  const lookUp = useEffectEvent(() => source ?? remote.photoSource(photo));
+  useEffect(() => {
+    let wanted = true;
+    void Promise.resolve(lookUp()).then((next) => wanted && setFound({ id: photo.id, source: next }));
+    return () => {
+      wanted = false;
+    };
+  }, [photo.id, photo.objectKey, online]);
+
+  return { source, onError: () => setFound({ id: photo.id, source: null }) };
+}

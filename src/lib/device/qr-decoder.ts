@@ -1,0 +1,2 @@
+/** Phones have the decoder built in. */
+export const loadQrDecoder = async (): Promise<boolean> => true;

@@ -1,0 +1,1 @@
+export const discardScratch = (uri: string): void => URL.revokeObjectURL(uri);

@@ -7,15 +7,18 @@ import { Pressable, View } from 'react-native';
 import { softGround } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useView } from '@/hooks/use-phone';
+import { useRecords, useView } from '@/hooks/use-phone';
 
 import { consentStatus, STATUS_LOOKS } from './consent-status';
 
 export function ConsentRow({ shopId }: { shopId: string }): ReactNode {
   const { t } = useTranslation();
   const shop = useView().shop(shopId);
+  const failed = useRecords(({ unsent }) =>
+    unsent.some((work) => work.shopId === shop?.id && work.change.kind === 'consent' && work.failure !== null),
+  );
   if (!shop) return null;
-  const status = consentStatus(shop.consent, shop.hasConsent);
+  const status = failed ? 'failed' : consentStatus(shop.consent);
   const { tone, icon } = STATUS_LOOKS[status];
   return (
     <Pressable

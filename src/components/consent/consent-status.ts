@@ -1,4 +1,5 @@
-import type { ConsentSummary } from '@domain';
+import { type ConsentFacts, type ConsentSummary, missingConsentParts } from '@domain';
+import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -11,11 +12,14 @@ export const STATUS_LOOKS = {
   none: { tone: 'muted', icon: CircleDashed },
   incomplete: { tone: 'warning', icon: TriangleAlert },
   complete: { tone: 'success', icon: CircleCheck },
-  refused: { tone: 'danger', icon: CircleAlert },
+  failed: { tone: 'danger', icon: CircleAlert },
 } satisfies Record<string, { tone: StatusTone; icon: LucideIcon }>;
 
-export function consentStatus(consent: ConsentSummary | null, hasConsent: boolean): keyof typeof STATUS_LOOKS {
-  if (hasConsent) return 'complete';
-  if (!consent) return 'none';
-  return consent.complete ? 'refused' : 'incomplete';
+export const consentStatus = (consent: ConsentSummary | null): keyof typeof STATUS_LOOKS =>
+  consent === null ? 'none' : consent.complete ? 'complete' : 'incomplete';
+
+/** "Still missing: …", or undefined for a complete consent. */
+export function describeMissing(t: TFunction, consent: ConsentFacts): string | undefined {
+  const parts = missingConsentParts(consent).map((part) => t(`consent.part.${part}`));
+  return parts.length > 0 ? t('consent.missing', { parts: parts.join(', ') }) : undefined;
 }

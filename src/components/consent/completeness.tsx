@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { ConsentValues } from '@/services/open-consent';
+
+import { describeMissing, STATUS_LOOKS } from './consent-status';
+
+/** What the form still lacks, above Save. */
+export function Completeness(): ReactNode {
+  const { t } = useTranslation();
+  const { control } = useFormContext<ConsentValues>();
+  const missing = useWatch({ control, compute: (values: ConsentValues) => describeMissing(t, values) ?? null });
+  const { tone, icon } = STATUS_LOOKS[missing ? 'none' : 'complete'];
+  return (
+    // Two lines high at least, so that the pad does not move between strokes.
+    <View className="min-h-10 flex-row items-center gap-2">
+      <Icon as={icon} tone={tone} size={18} />
+      <Text variant="caption" tone={tone} className="flex-1">
+        {missing ?? t('consent.ready')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { CONSENT_METHODS } from '@domain';
+import type { ComponentProps, ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Columns } from '@/components/common/columns';
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import type { ConsentValues } from '@/services/open-consent';
+
+import { PaperField } from './paper-field';
+import { SignatureField } from './signature-field';
+
+export function EvidenceCard(signing: ComponentProps<typeof SignatureField>): ReactNode {
+  const { t } = useTranslation();
+  const { value, onChange } = useController<ConsentValues, 'method'>({ name: 'method' }).field;
+  return (
+    <Card title={t('consent.evidence')}>
+      <Columns count={2} role="radiogroup" aria-label={t('consent.methodLabel')}>
+        {CONSENT_METHODS.map((method) => (
+          <Chip
+            key={method}
+            label={t(`consent.method.${method}`)}
+            selected={method === value}
+            onPress={() => onChange(method)}
+          />
+        ))}
+      </Columns>
+      {value === 'signature' ? <SignatureField {...signing} /> : <PaperField />}
+    </Card>
+  );
+}

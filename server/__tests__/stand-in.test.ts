@@ -34,7 +34,7 @@ test('a delayed request is overtaken', async () => {
 });
 
 test('the Date header follows the given clock, on errors too', async () => {
-  const { standIn } = await start();
+  const { user } = await start();
   for (const url of ['/health', '/meta', '/nowhere'])
-    expect((await standIn.app.inject(url)).headers.date).toBe('Tue, 06 May 2031 07:08:09 GMT');
+    expect((await user.call('GET', url)).headers.get('date')).toBe('Tue, 06 May 2031 07:08:09 GMT');
 });

@@ -1,0 +1,39 @@
+import { cpSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { createApp } from '../http/app';
+import { importShops } from '../import/shops';
+import { objectKeyOf } from '../media/store';
+import { openRegistry } from '../open-registry';
+import expected from './fixtures/format-1/expected.json';
+import { client, keyed } from './support/client';
+import { afterTest, emptyData } from './support/engines';
+import { emptyRegistry } from './support/world';
+
+// The fixture stands for what operators have stored. It is never made anew.
+test('a data folder of format 1 opens whole', async () => {
+  const settings = await emptyData();
+  cpSync(join(__dirname, 'fixtures/format-1/folder'), settings.DATA_DIR, { recursive: true });
+  const { registry, clock } = await emptyRegistry('SQLite', settings);
+  clock.ms = Date.parse(expected.time);
+  const app = createApp(registry);
+  const manager = client(await app.listen({ host: '127.0.0.1', port: 0 }), expected.token);
+  afterTest(() => app.close());
+
+  expect(await manager.meta()).toMatchObject(expected.meta);
+  expect(await manager.meta(expected.meta.cursor)).toMatchObject({ reset: false, shops: [] });
+  for (const consent of expected.consents)
+    expect((await manager.call('GET', `/consents/${consent.id}`)).body).toMatchObject(consent);
+  for (const key of expected.objectKeys)
+    expect(objectKeyOf((await manager.call('GET', `/media/${key}`)).bytes)).toBe(key);
+  const { path, key, answer } = expected.write;
+  expect((await manager.call('PUT', path, {}, keyed(key))).body).toEqual(answer);
+  expect((await manager.login('installer@example.com')).status).toBe(200);
+  expect(await importShops(registry, expected.list)).toMatchObject({ added: 0, known: 4 });
+});
+
+test('a database of a later format is refused', async () => {
+  const { registry, settings } = await emptyRegistry('SQLite');
+  await registry.database.db.insertInto('migrations').values({ version: 1000 }).execute();
+  await expect(openRegistry(settings)).rejects.toThrow('newer');
+});

@@ -19,10 +19,13 @@ export function AgreementCard({ subject }: { subject: keyof typeof FIELDS }): Re
   const { value: agreed, onChange } = useController<ConsentValues, (typeof FIELDS)[typeof subject]>({
     name: FIELDS[subject],
   }).field;
+  const wording = notice ? notice[subject].trim() : t('consent.olderWording', { version: noticeVersion });
   const tone = agreed ? 'on-primary' : 'ink';
   return (
     <Card title={t(`consent.${subject}.title`)}>
-      <Text>{notice ? notice[subject].trim() : t('consent.olderWording', { version: noticeVersion })}</Text>
+      {wording.split(/\s*\n\s*/).map((paragraph, index) => (
+        <Text key={index}>{paragraph}</Text>
+      ))}
       <Pressable
         role="checkbox"
         aria-checked={agreed}

@@ -42,5 +42,15 @@ export function Picture({ photo, label, fit }: PictureProps): ReactNode {
     );
   }
   // No disk cache: it would keep copies of removed photos and of signatures.
-  return <Image source={source} alt={label} contentFit={fit} cachePolicy="memory" onError={onError} style={FILL} />;
+  return (
+    <Image
+      source={source}
+      accessible
+      accessibilityLabel={label}
+      contentFit={fit}
+      cachePolicy="memory"
+      onError={onError}
+      style={FILL}
+    />
+  );
 }

@@ -1,0 +1,43 @@
+import { holdUpCode } from './support/camera';
+import { expect, test } from './support/fixtures';
+import { button, expectAccessible, openShopForm } from './support/shop-form';
+
+const serial = (page) => page.getByRole('textbox', { name: 'Serial number' });
+
+test('offline, a first scan warns of a strange code and then reads a label', async ({ phone, server }) => {
+  await openShopForm(phone, server);
+  const hasDecoder = () => performance.getEntriesByType('resource').some(({ name }) => name.endsWith('.wasm'));
+  await phone.waitForFunction(hasDecoder);
+  await phone.context().setOffline(true);
+
+  await holdUpCode(phone, 'hello');
+  await button(phone, 'Scan QR').click();
+  await expect(phone.getByText('Unrecognized code — enter manually')).toBeVisible();
+  await button(phone, 'Turn torch on').click();
+  await expect(button(phone, 'Turn torch off')).toBeVisible();
+  await expectAccessible(phone, 'scanner');
+
+  await holdUpCode(phone, 'SN24A00917;A4CF123B9E01');
+  await expect(button(phone, 'Enter manually')).toBeHidden();
+  await expect(serial(phone)).toHaveValue('SN24A00917');
+  await expect(phone.getByRole('textbox', { name: 'MAC address' })).toHaveValue('A4CF123B9E01');
+});
+
+test('a denied camera is explained and works once allowed; Enter manually fills nothing', async ({
+  openPhone,
+  server,
+}) => {
+  const phone = await openPhone({ permissions: [] });
+  await openShopForm(phone, server);
+  await phone.evaluate(() => (window.cameraDenied = true));
+  await button(phone, 'Scan QR').click();
+  await expect(phone.getByText('Camera access is off')).toBeVisible();
+  await expectAccessible(phone, 'denied');
+
+  await phone.evaluate(() => (window.cameraDenied = false));
+  await button(phone, 'Retry').click();
+  await expect(phone.getByText("Hold the sensor's QR code in the frame")).toBeVisible();
+  await button(phone, 'Enter manually').click();
+  await expect(phone.locator('video')).toHaveCount(0);
+  await expect(serial(phone)).toHaveValue('');
+});

@@ -1,0 +1,36 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { INSTALLER, PASSWORD } from './server';
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+export const shopOnServer = async (server, name = 'Shop A') =>
+  (await server.call(INSTALLER, 'GET', '/meta')).shops.find((shop) => shop.name === name);
+
+/** Signs in, and opens Shop A's registration form by its address. */
+export async function openShopForm(page, server, email = INSTALLER) {
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(page.getByText('Central Market').first()).toBeVisible();
+  await page.goto(`/registration/${(await shopOnServer(server)).id}`);
+  await expect(page.getByRole('button', { name: /^Consent: / })).toBeVisible();
+}
+
+/** Runs axe on a wide light phone and on a narrow dark one. With SHOTS set to a folder, keeps a picture of each. */
+export async function expectAccessible(page, name) {
+  for (const [colorScheme, width, height] of [
+    ['dark', 320, 568],
+    ['light', 390, 844],
+  ]) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+      .analyze();
+    if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/${name}-${width}.png` });
+    expect.soft(violations.map(({ id, nodes }) => `${name}, ${id}: ${nodes[0].html}`)).toEqual([]);
+  }
+}

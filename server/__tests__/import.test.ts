@@ -82,6 +82,7 @@ describe.each(ENGINES)('import on %s', (engine) => {
     const list = 'Extinguishers\nLabel;Max volume (L)\nSmall;12,5\nLarge;150 L';
     expect(await run(list)).toEqual({ added: 2, known: 0, read: ['Small (12.5 L)', 'Large (150 L)'] });
     expect(await run(list)).toMatchObject({ added: 0, known: 2 });
+    expect(await run(`${list}\nTotal;162,5`)).toContain('line 5: this is a total');
     expect(await run('label,max_volume_l\nNew,1\nsmall,13')).toMatch(/line 3: .*cannot change/);
     expect(await run('label,max_volume_l\nHuge,"1,200"\nHalf,12,5')).toMatch(
       /line 2: .*thousands.*\nline 3: more cells/,

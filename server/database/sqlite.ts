@@ -17,6 +17,8 @@ export function sqliteEngine(file: Sqlite.Database): Engine {
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
   file.pragma('secure_delete = ON');
+  // Each checkpoint flushes twice on the event loop, and a longer log lets it write a much-changed page just once.
+  file.pragma('wal_autocheckpoint = 8000');
 
   const statements = new Map<string, Sqlite.Statement>();
   const prepare = (text: string): Sqlite.Statement =>

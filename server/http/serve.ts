@@ -1,4 +1,4 @@
-import { setInterval, setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { createTransport } from 'nodemailer';
@@ -40,9 +40,10 @@ function stopOnSignal(app: FastifyInstance, closeDatabase: () => Promise<void>):
   async function stop(): Promise<void> {
     if (stopping) return;
     stopping = true;
-    setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
-    setTimeout(() => process.exit(), SHUTDOWN_GRACE_MS).unref();
+    void sleep(SHUTDOWN_GRACE_MS, undefined, { ref: false }).then(() => process.exit());
+    const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS);
     await app.close();
+    clearInterval(sweep);
     await closeDatabase();
     app.log.info('stopped');
   }

@@ -14,3 +14,14 @@ export class WriteFailed extends Error {
     super('Storage refused a write.', { cause });
   }
 }
+
+/** For writes that the app can do without. False when storage refused. */
+export function tryWrite(write: () => void): boolean {
+  try {
+    write();
+    return true;
+  } catch (error) {
+    if (error instanceof WriteFailed) return false;
+    throw error;
+  }
+}

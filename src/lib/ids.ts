@@ -1,0 +1,2 @@
+// Hermes has no global `crypto`.
+export { randomUUID as newId } from 'expo-crypto';

@@ -1,0 +1,26 @@
+/** Text under keys. Each write is whole or absent, and throws `WriteFailed` when absent. */
+export interface Shelf {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  keys(): string[];
+}
+
+export interface CacheShelf extends Shelf {
+  /** Resolves once every earlier write is stored. */
+  flush(): Promise<void>;
+}
+
+export interface TokenStore {
+  /** What was stored when the app started. */
+  initial: string | null;
+  write(token: string | null): Promise<void>;
+}
+
+export interface Storage {
+  outbox: Shelf;
+  drafts: Shelf;
+  settings: Shelf;
+  cache: CacheShelf;
+  token: TokenStore;
+}

@@ -1,0 +1,40 @@
+import { tryWrite } from '@/lib/storage/errors';
+import type { Draft, Drafts } from '@/stores/drafts/types';
+
+import type { Context } from './context';
+
+/** A kill between a save's outbox write and the removal of its draft leaves a draft that is already saved. */
+export function dropSavedDrafts({ outbox, drafts }: Context): void {
+  const saved = new Set(outbox.items().map((item) => item.draftStamp));
+  for (const stored of drafts.all()) if (saved.has(stored.stamp)) drafts.remove(stored);
+}
+
+export function createDrafts({ drafts, outbox, session }: Context): Drafts {
+  const signedIn = (): string | undefined => session.store.getState().user?.id;
+  // A form can report its last change just after the session has expired.
+  let lastUserId = signedIn();
+  session.store.subscribe(({ user }) => (lastUserId = user?.id ?? lastUserId));
+
+  const inItsShop = (draft: Draft): Draft => {
+    const shopId = outbox.resolveShopId(draft.shopId);
+    return shopId === draft.shopId ? draft : { ...draft, shopId };
+  };
+  const stored = (recordId: string) => drafts.get(signedIn() ?? '', recordId);
+  const list = (): Draft[] =>
+    drafts.all().flatMap(({ userId, draft }) => (userId === signedIn() ? inItsShop(draft) : []));
+
+  return {
+    save: (draft) => lastUserId !== undefined && tryWrite(() => drafts.put(lastUserId!, draft)),
+    get(recordId) {
+      const found = stored(recordId);
+      return found && inItsShop(found.draft);
+    },
+    forShop: (shopId, kind) =>
+      list().find((draft) => draft.kind === kind && draft.shopId === outbox.resolveShopId(shopId)),
+    list,
+    discard(recordId) {
+      const found = stored(recordId);
+      if (found) drafts.remove(found);
+    },
+  };
+}

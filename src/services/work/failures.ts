@@ -1,0 +1,124 @@
+import { isAuthorOrManager, mayTakeOverWork } from '@domain';
+
+import { tryWrite } from '@/lib/storage/errors';
+import { isUnsent, producedRev, QUEUED, replacing, shopFacts, STORED_AS } from '@/stores/records/outbox/item';
+import type { Item, ShopFacts } from '@/stores/records/outbox/item-schema';
+
+import { type Context, signedInUser, writing } from '../context';
+import type { Failures, Outcome, StorageFull } from '../types';
+import { drop, enqueue, rebaseFollowers, replaceableItems } from './queueing';
+
+const FORBIDDEN = { ok: false, reason: 'forbidden' } as const;
+
+function dependentsOf({ outbox }: Context, item: Item): Item[] {
+  if (item.change.kind !== 'new_shop') return [];
+  return outbox.items().filter((other) => other !== item && isUnsent(other) && other.shop.id === item.recordId);
+}
+
+function discard(context: Context, item: Item): ReturnType<Failures['discard']> {
+  const { outbox, drafts } = context;
+  // Last first: a kill never leaves work behind without its shop.
+  const doomed = [...dependentsOf(context, item).reverse(), item];
+  if (!doomed.every(({ author }) => isAuthorOrManager(signedInUser(context), author.id))) return FORBIDDEN;
+  return writing(context, () => {
+    for (const { id } of doomed) drop(context, outbox.find(id)!);
+    if (item.change.kind !== 'new_shop') return;
+    for (const stored of drafts.all()) if (stored.draft.shopId === item.recordId) drafts.remove(stored);
+  });
+}
+
+function adopt({ outbox }: Context, item: Item, shop: ShopFacts): void {
+  if (item.change.kind !== 'new_shop') return outbox.remove(item);
+  outbox.merge(item.recordId, shop);
+  // A confirmed item shows the existing shop until a pull brings it.
+  const change = { kind: 'new_shop', shop } as const;
+  tryWrite(() =>
+    outbox.put({ ...item, ...QUEUED, ...STORED_AS.new_shop, state: 'done', recordId: shop.id, shop, change }),
+  );
+}
+
+function overwrite(context: Context, item: Item): void {
+  const failure = item.lastError;
+  const again = { ...item, ...QUEUED, id: context.newId() };
+  if (failure?.reason === 'consent_conflict') context.outbox.put(replacing(again, failure.current?.id ?? null));
+  if (failure?.reason !== 'stale') return;
+  const rebased = { ...again, baseRev: failure.current.rev };
+  rebaseFollowers(context, item, producedRev(rebased));
+  context.outbox.put(rebased);
+}
+
+function registerAsNew(context: Context, item: Item): void {
+  const edits = replaceableItems(context, item.recordId).filter(({ change }) => change.kind === 'sensor');
+  const latest = edits.at(-1);
+  if (item.lastError?.reason !== 'deleted' || latest?.change.kind !== 'sensor') return;
+  const renewed = <Part>(part: Part): Part => ({ ...part, id: context.newId() });
+  const { panel, photos } = latest.change.sensor;
+  const sensor = renewed({ ...latest.change.sensor, panel: renewed(panel), photos: photos.map(renewed) });
+  const { shop, author } = latest;
+  enqueue(context, { recordId: sensor.id, change: { kind: 'sensor', sensor }, shop, author }, edits);
+}
+
+function addShopAgain(context: Context, item: Item): void {
+  const { outbox, records } = context;
+  if (item.lastError?.reason !== 'shop_deleted') return;
+  // Someone may have added it again already, or this phone did just before a kill.
+  const existing = records.getState().view.findShopNamed(item.shop.marketId, item.shop.name, item.shop.id);
+  const shop = existing ? shopFacts(existing) : { ...item.shop, id: context.newId() };
+  if (!existing) enqueue(context, { recordId: shop.id, change: { kind: 'new_shop', shop }, shop });
+  outbox.merge(item.shop.id, shop);
+  for (const other of outbox.items())
+    if (other.shop.id === shop.id && other.lastError?.reason === 'shop_deleted') outbox.put({ ...other, ...QUEUED });
+}
+
+export function createFailures(context: Context): Failures {
+  const { outbox, records } = context;
+  const adopted = new Map<string, string>();
+
+  function unsent(id: string): Item | undefined {
+    const item = outbox.find(id);
+    return item && isUnsent(item) ? item : undefined;
+  }
+
+  /** An item that is gone was settled already, as by a second tap. */
+  const settle = (id: string, way: (context: Context, item: Item) => void): Outcome<StorageFull> =>
+    writing(context, () => {
+      const item = unsent(id);
+      if (item?.state === 'failed') way(context, item);
+    });
+
+  return {
+    retry: (id) => settle(id, (_, item) => outbox.put({ ...item, ...QUEUED })),
+    dependents(id) {
+      const item = unsent(id);
+      const ids = new Set(item ? dependentsOf(context, item).map((other) => other.id) : []);
+      return records.getState().unsent.filter((work) => ids.has(work.id));
+    },
+    discard(id) {
+      if (outbox.unreadable().has(id)) return writing(context, () => outbox.removeUnreadable(id));
+      const item = unsent(id);
+      return item ? discard(context, item) : { ok: true };
+    },
+    adoptExistingShop(id) {
+      const outcome = settle(id, (_, item) => {
+        if (item.lastError?.reason !== 'name_conflict') return;
+        adopt(context, item, shopFacts(item.lastError.existing));
+        adopted.set(id, item.lastError.existing.id);
+      });
+      if (!outcome.ok) return outcome;
+      const shopId = adopted.get(id);
+      if (shopId === undefined) throw new Error('This item has no name conflict.');
+      return { ok: true, shopId };
+    },
+    overwrite: (id) => settle(id, overwrite),
+    registerAsNew: (id) => settle(id, registerAsNew),
+    addShopAgain: (id) => settle(id, addShopAgain),
+    takeOver(id) {
+      const user = signedInUser(context);
+      if (!mayTakeOverWork(user)) return FORBIDDEN;
+      const item = unsent(id);
+      // The id stays: if the item did arrive under its author's name, the server must recognise it.
+      const author = { id: user.id, displayName: user.displayName };
+      return writing(context, () => item && outbox.put({ ...item, ...QUEUED, author }));
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { tryWrite } from '@/lib/storage/errors';
+import { isUnsent, producedRev, QUEUED, replacing, STORED_AS } from '@/stores/records/outbox/item';
+import type { Item } from '@/stores/records/outbox/item-schema';
+
+import { type Context, signedInUser } from '../context';
+
+type NewItem = Pick<Item, 'recordId' | 'change' | 'shop'> & Partial<Pick<Item, 'baseRev' | 'recordedAt' | 'author'>>;
+
+/** The last items on a record that the server is sure not to have: refused, or never sent. */
+export function replaceableItems({ outbox }: Context, recordId: string): Item[] {
+  const items = outbox.onRecord(recordId);
+  return items.slice(items.findLastIndex((item) => !isUnsent(item) || item.mayHaveArrived) + 1);
+}
+
+/**
+ * Saves in one write, which overwrites the last of `replaced`. The rest is tidying: if a kill cuts it off, the new item
+ * still comes after whatever is left.
+ */
+export function enqueue(context: Context, fields: NewItem, replaced: Item[] = []): Item {
+  const { outbox, drafts } = context;
+  const { id, displayName } = signedInUser(context);
+  const draft = drafts.get(id, fields.recordId);
+  const item: Item = {
+    format: 1,
+    id: context.newId(),
+    seq: replaced.at(-1)?.seq ?? outbox.nextSeq(),
+    ...STORED_AS[fields.change.kind],
+    ...QUEUED,
+    ...fields,
+    author: fields.author ?? { id, displayName },
+    recordedAt: fields.recordedAt ?? context.now(),
+    baseRev: fields.baseRev ?? null,
+    draftStamp: draft?.stamp ?? null,
+    mayHaveArrived: false,
+  };
+  outbox.put(item);
+  for (const earlier of replaced.slice(0, -1)) tryWrite(() => outbox.remove(earlier));
+  if (draft) drafts.remove(draft);
+  return item;
+}
+
+/** Makes the edits and drafts that are built on `item` start from the revision `baseRev` instead. */
+export function rebaseFollowers({ outbox, drafts }: Context, item: Item, baseRev: number | null): void {
+  let rev = baseRev;
+  for (const later of outbox.onRecord(item.recordId)) {
+    if (later.seq <= item.seq || later.change.kind !== 'sensor') continue;
+    const rebased = { ...later, baseRev: rev };
+    outbox.put(rebased);
+    rev = producedRev(rebased);
+  }
+  for (const { userId, draft } of drafts.all())
+    if (draft.recordId === item.recordId && draft.basis?.itemId)
+      drafts.put(userId, { ...draft, basis: { ...draft.basis, rev } });
+}
+
+/** Removes an item. What was built on it inherits its place first, so that a kill in between loses nothing. */
+export function drop(context: Context, item: Item): void {
+  const { outbox } = context;
+  const { change } = item;
+  if (change.kind === 'sensor') rebaseFollowers(context, item, item.baseRev);
+  if (change.kind === 'consent')
+    for (const other of outbox.items())
+      if (other.change.kind === 'consent' && other.change.consent.replacesId === item.recordId && isUnsent(other))
+        outbox.put(replacing(other, change.consent.replacesId));
+  outbox.remove(item);
+}

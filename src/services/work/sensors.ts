@@ -1,0 +1,102 @@
+import { type EditLock, editLock, isAuthorOrManager, mayDeleteSensors, type PhotoRef } from '@domain';
+
+import { isRefused, isUnsent, producedRev, shopFacts } from '@/stores/records/outbox/item';
+import type { Item, ShopFacts } from '@/stores/records/outbox/item-schema';
+import type { EditBasis, SensorEntry, SensorView } from '@/stores/records/types';
+
+import { type Context, signedInUser, writing } from '../context';
+import type { Work } from '../types';
+import { drop, enqueue, replaceableItems } from './queueing';
+
+/** A shop that vanished while its form was open has no facts left; the server's refusal then leads to Home. */
+export function factsOfShop({ records, preferences }: Context, shopId: string): ShopFacts {
+  const shop = records.getState().view.shop(shopId);
+  return shop
+    ? shopFacts(shop)
+    : { id: shopId, marketId: preferences.getState().marketId ?? '', name: '', unitNo: null };
+}
+
+export function lockOn(context: Context, sensor: SensorView): EditLock | null {
+  const { user } = context.session.store.getState();
+  if (!user) return 'forbidden';
+  const unsent = context.outbox.onRecord(sensor.id).filter(isUnsent);
+  if (!unsent.every((item) => isAuthorOrManager(user, item.author.id))) return 'forbidden';
+  if (unsent.some((item) => item.change.kind === 'sensor' && item.baseRev === null)) return null;
+  return editLock(user, sensor, Date.parse(context.now()));
+}
+
+/** Which items an edit takes the place of, and which revision it applies to. */
+function placeEdit(
+  context: Context,
+  id: string,
+  basis: EditBasis | null,
+): { replaced: Item[]; baseRev: number | null } {
+  const isMine = (item: Item): boolean => item.author.id === signedInUser(context).id;
+  const opened = basis?.rev ?? null;
+  const last = context.outbox.onRecord(id).at(-1);
+  if (last?.change.kind !== 'sensor' || !(isMine(last) || basis?.itemId === last.id))
+    return { replaced: [], baseRev: opened };
+  if (!isUnsent(last)) return { replaced: [], baseRev: Math.max(opened ?? 0, producedRev(last)) };
+
+  // Another user's work keeps its name, unless it is refused and would block the edit.
+  const replaceable = replaceableItems(context, id).filter((item) => item.change.kind === 'sensor');
+  const replaced = replaceable.some(isRefused)
+    ? replaceable
+    : replaceable.slice(replaceable.findLastIndex((item) => !isMine(item)) + 1);
+  return { replaced, baseRev: replaced[0] ? replaced[0].baseRev : producedRev(last) };
+}
+
+/** Each photo once, with the key of an upload that finished after the form was opened. */
+function currentPhotos(photos: PhotoRef[], saved: PhotoRef[]): PhotoRef[] {
+  const keys = new Map(saved.map((photo) => [photo.id, photo.objectKey]));
+  const distinct = new Map(photos.map((photo) => [photo.id, photo]));
+  return [...distinct.values()].map((photo) => ({
+    ...photo,
+    objectKey: photo.objectKey ?? keys.get(photo.id) ?? null,
+  }));
+}
+
+export function saveSensor(
+  context: Context,
+  entry: SensorEntry,
+  basis: EditBasis | null,
+): ReturnType<Work['saveSensor']> {
+  const { view } = context.records.getState();
+  const saved = view.sensor(entry.id);
+  const lock = saved ? lockOn(context, saved) : null;
+  if (lock) return { ok: false, reason: lock };
+  const duplicate = view.findDuplicate(entry, entry.id);
+  if (duplicate) return { ok: false, reason: 'duplicate', duplicate };
+
+  const { id, serial, mac, ratedVoltageV, ratedCurrentA, phase, entryMethod, panel } = entry;
+  const specs = { ratedVoltageV, ratedCurrentA, phase };
+  const shop = factsOfShop(context, entry.shopId);
+  const photos = currentPhotos(entry.photos, saved?.photos ?? []);
+  const sensor = { id, shopId: shop.id, serial, mac, ...specs, entryMethod, panel, photos };
+  const { replaced, baseRev } = placeEdit(context, id, basis);
+
+  return writing(context, () => {
+    const change = { kind: 'sensor', sensor } as const;
+    enqueue(context, { recordId: id, change, shop, baseRev, recordedAt: saved?.installedAt }, replaced);
+    const { id: panelId, ...lastPanel } = panel;
+    context.preferences.setState({ lastSpecs: specs, lastPanel });
+  });
+}
+
+export function deleteSensor(context: Context, id: string): ReturnType<Work['deleteSensor']> {
+  if (!mayDeleteSensors(signedInUser(context))) return { ok: false, reason: 'forbidden' };
+  const sensor = context.records.getState().view.sensor(id);
+  if (!sensor) return { ok: true };
+
+  const replaced = replaceableItems(context, id);
+  const isOnlyHere = !context.cache.tables().sensor(id) && replaced.length === context.outbox.onRecord(id).length;
+  return writing(context, () => {
+    if (isOnlyHere) {
+      replaced.reverse().forEach((item) => drop(context, item));
+      context.drafts.all().forEach((stored) => stored.draft.recordId === id && context.drafts.remove(stored));
+    } else {
+      const change = { kind: 'deletion', serial: sensor.serial } as const;
+      enqueue(context, { recordId: id, change, shop: factsOfShop(context, sensor.shopId) }, replaced);
+    }
+  });
+}

@@ -1,0 +1,41 @@
+import { writeJson } from '@/lib/storage/json';
+import type { Shelf } from '@/lib/storage/types';
+
+// Changing this needs a new cache format.
+const BUCKET_COUNT = 512;
+
+interface Row {
+  id: string;
+  deleted: boolean;
+}
+
+export const tablePrefix = (generation: number, table: 'shops' | 'sensors'): string => `${generation}:${table}:`;
+
+function bucketOf(id: string): number {
+  let hash = 0;
+  for (let at = 0; at < id.length; at++) hash = (hash * 31 + id.charCodeAt(at)) | 0;
+  return (hash >>> 0) % BUCKET_COUNT;
+}
+
+/** Throws if the text is damaged. The rows passed the API's schema before they were stored. */
+const readBucket = <Stored>(shelf: Shelf, key: string): Stored[] => JSON.parse(shelf.get(key) ?? '[]');
+
+export function readTable<Stored>(shelf: Shelf, prefix: string, take: (row: Stored) => void): void {
+  for (let bucket = 0; bucket < BUCKET_COUNT; bucket++) readBucket<Stored>(shelf, prefix + bucket).forEach(take);
+}
+
+/** Rewrites each bucket that holds one of the rows, once, and yields the number of rows that it wrote. */
+export function* writeRows(shelf: Shelf, prefix: string, rows: Iterable<Row>): Generator<number> {
+  const changes = new Map<number, Row[]>();
+  for (const row of rows) {
+    const bucket = bucketOf(row.id);
+    if (!changes.has(bucket)) changes.set(bucket, []);
+    changes.get(bucket)!.push(row);
+  }
+  for (const [bucket, changed] of changes) {
+    const byId = new Map([...readBucket<Row>(shelf, prefix + bucket), ...changed].map((row) => [row.id, row]));
+    const kept = [...byId.values()].filter((row) => !row.deleted);
+    writeJson(shelf, prefix + bucket, kept);
+    yield kept.length;
+  }
+}

@@ -1,0 +1,101 @@
+import { type ApiError, type SignedIn, type User, userSchema } from '@domain';
+import type { AxiosAdapter } from 'axios';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { type Client, createClient } from '@/api/client';
+import { logError } from '@/lib/logging';
+import { tryWrite } from '@/lib/storage/errors';
+import { readJson, writeJson } from '@/lib/storage/json';
+import type { Storage } from '@/lib/storage/types';
+
+import type { ServerTime } from './server-time';
+import type { SessionState } from './types';
+
+/** One sign-in. Work begun under it keeps its token, and is cut off when it ends. */
+export interface Connection {
+  userId: string;
+  token: string;
+  client: Client;
+  ended: AbortSignal;
+}
+
+export interface Session {
+  store: StoreApi<SessionState>;
+  connection(): Connection | null;
+  /** A client that belongs to no connection. */
+  client(token?: string): Client;
+  begin(signedIn: SignedIn): Promise<void>;
+  end(endedBy: SessionState['endedBy']): Promise<void>;
+  updateUser(user: User): void;
+  moveTo(serverUrl: string): void;
+}
+
+const KEY = 'session';
+const schema = z.object({
+  serverUrl: z.string(),
+  user: userSchema.nullable(),
+  endedBy: z.enum(['expired', 'disabled']).nullable(),
+});
+
+export function createSession(
+  { settings, token: tokenStore }: Storage,
+  defaultServerUrl: string,
+  time: ServerTime,
+  transport?: AxiosAdapter,
+): Session {
+  const stored = readJson(settings, KEY, schema) ?? { serverUrl: defaultServerUrl, user: null, endedBy: null };
+  // iOS keeps a token across a reinstall, so one counts only beside its user.
+  const store = createStore<SessionState>(() => ({ ...stored, user: tokenStore.initial ? stored.user : null }));
+  let live: { connection: Connection; cutOff(): void } | null = null;
+
+  const reach = () => ({ serverUrl: store.getState().serverUrl, transport, onServerTime: time.observe });
+  const persist = (change: Partial<SessionState>): void => writeJson(settings, KEY, { ...store.getState(), ...change });
+
+  function connect(token: string, userId: string): void {
+    const controller = new AbortController();
+    const onRefusal = ({ error }: ApiError): void => {
+      if (controller.signal.aborted) return;
+      if (error === 'unauthorized') void end('expired');
+      if (error === 'account_disabled') void end('disabled');
+    };
+    const client = createClient({ ...reach(), token, signal: controller.signal, onRefusal });
+    live = { connection: { userId, token, client, ended: controller.signal }, cutOff: () => controller.abort() };
+  }
+
+  async function end(endedBy: SessionState['endedBy']): Promise<void> {
+    live?.cutOff();
+    live = null;
+    tryWrite(() => persist({ user: null, endedBy }));
+    store.setState({ user: null, endedBy });
+    await tokenStore.write(null).catch((error) => logError('Erasing the token', error));
+  }
+
+  if (tokenStore.initial && stored.user) connect(tokenStore.initial, stored.user.id);
+
+  return {
+    store,
+    connection: () => live?.connection ?? null,
+    client: (token) => createClient({ ...reach(), token }),
+    async begin({ token, user }) {
+      // In this order, no kill leaves one user's name beside another's token.
+      persist({ user: null });
+      await tokenStore.write(token);
+      persist({ user, endedBy: null });
+      live?.cutOff();
+      connect(token, user.id);
+      store.setState({ user, endedBy: null });
+    },
+    end,
+    updateUser(user) {
+      const known = store.getState().user;
+      if (known?.id !== user.id || JSON.stringify(known) === JSON.stringify(user)) return;
+      tryWrite(() => persist({ user }));
+      store.setState({ user });
+    },
+    moveTo(serverUrl) {
+      persist({ serverUrl });
+      store.setState({ serverUrl });
+    },
+  };
+}

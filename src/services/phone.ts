@@ -97,7 +97,7 @@ export function createPhone({ env, storage, files, clock, connectivity, newId, t
     drafts: createDrafts(context),
     account: createAccount(context, worker, env.allowHttp),
     work: createWork(context),
-    failures: createFailures(context),
+    failures: createFailures(context, photos),
     sync: worker,
     remote: createRemote(context),
     photos,

@@ -41,6 +41,12 @@ export class Ledger {
       if (save.mark === markOfWork(work) && save.phone === phone) save.isGivenUp = true;
   }
 
+  /** "Register as new" gave the record another id on this phone. */
+  renew(phone, recordId, newId) {
+    for (const save of this.saves.values())
+      if (save.phone === phone && save.recordId === recordId) save.recordId = newId;
+  }
+
   checkNothingLost() {
     const saves = [...this.saves.values()];
     const isAccountedFor = (save) =>

@@ -58,7 +58,10 @@ function settleFailure({ random, ledger }, phone) {
   const { failures } = phone.app;
   if (way === 'overwrite') ledger.allow(phone, work.recordId, 'mayOverwrite');
   if (way === 'discard') [work, ...failures.dependents(work.id)].forEach((gone) => ledger.giveUp(phone, gone));
+  const known = phone.state.unsent.map(({ recordId }) => recordId);
   failures[way](work.id);
+  const renewed = phone.state.unsent.find(({ recordId }) => !known.includes(recordId));
+  if (renewed && !phone.isDead) ledger.renew(phone, work.recordId, renewed.recordId);
 }
 
 /** What a person does with a phone. The more often one is listed, the likelier it is. */

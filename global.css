@@ -25,6 +25,9 @@
   --color-on-night: var(--on-night);
   --color-scrim: var(--scrim);
 
+  /* In pixels, so that large text in a browser grows the words and not the margins, as on a phone. */
+  --spacing: 4px;
+
   /* Phones pick a bundled font by family alone, so each weight is a family. */
   --font-regular: Inter_400Regular, sans-serif;
   --font-strong: Inter_600SemiBold, sans-serif;

@@ -1,6 +1,27 @@
+import account from './account.json';
 import common from './common.json';
 import consent from './consent.json';
+import failures from './failures.json';
+import home from './home.json';
 import photos from './photos.json';
+import registration from './registration.json';
 import scanner from './scanner.json';
+import search from './search.json';
+import settings from './settings.json';
+import shops from './shops.json';
+import specs from './specs.json';
 
-export const en = { common, consent, photos, scanner };
+export const en = {
+  account,
+  common,
+  consent,
+  failures,
+  home,
+  photos,
+  registration,
+  scanner,
+  search,
+  settings,
+  shops,
+  specs,
+};

@@ -1,0 +1,125 @@
+import {
+  DIMENSION_RANGE,
+  type ExtinguisherSpec,
+  type PanelDetails,
+  type PanelForm,
+  panelToForm,
+  readDimension,
+  readVolume,
+  VOLUME_RANGE,
+  volumeText,
+} from '@domain';
+import type { TFunction } from 'i18next';
+import Calculator from 'lucide-react-native/icons/calculator';
+import { memo, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { Columns } from '@/components/common/columns';
+import { TextField } from '@/components/common/field';
+import { FieldAnchor } from '@/components/common/field-anchor';
+import { RepeatButton } from '@/components/common/repeat-button';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { usePreferences, useRecords } from '@/hooks/use-phone';
+import { useFieldCheck, useFillFields } from '@/hooks/use-registration-fields';
+
+import { SpecChoice } from './spec-choice';
+
+const DIMENSIONS = ['width', 'height', 'depth'] as const;
+
+export const describePanel = (t: TFunction, panel: PanelDetails, specs: readonly ExtinguisherSpec[]): string =>
+  t('registration.panel.summary', {
+    ...panel,
+    volume: panel.protectedVolumeL.toFixed(1),
+    spec: specs.find(({ id }) => id === panel.extinguisherSpecId)?.label ?? t('specs.missingFigure'),
+  });
+
+interface DimensionFieldProps {
+  name: (typeof DIMENSIONS)[number];
+  text: string;
+  readOnly: boolean;
+}
+
+function DimensionField({ name, text, readOnly }: DimensionFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const fill = useFillFields();
+  const { reason, onBlur } = useFieldCheck(name, readDimension(text));
+  const last = name === 'depth';
+  return (
+    <FieldAnchor name={name}>
+      <TextField
+        label={t(`registration.panel.${name}`)}
+        value={text}
+        error={reason && t(`registration.panel.dimensionError.${reason}`, DIMENSION_RANGE)}
+        keyboardType="number-pad"
+        returnKeyType={last ? 'done' : 'next'}
+        submitBehavior={last ? 'blurAndSubmit' : 'submit'}
+        onSubmitEditing={last ? undefined : () => KeyboardController.setFocusTo('next')}
+        selectTextOnFocus
+        readOnly={readOnly}
+        onChangeText={(typed) => fill({ [name]: typed })}
+        onBlur={onBlur}
+      />
+    </FieldAnchor>
+  );
+}
+
+export const PanelCard = memo(function PanelCard({ readOnly }: { readOnly: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const fill = useFillFields();
+  const specs = useRecords((records) => records.view.specs);
+  const lastPanel = usePreferences((preferences) => preferences.lastPanel);
+  const [width, height, depth, volume, specId] = useWatch<PanelForm, [...typeof DIMENSIONS, 'volume', 'specId']>({
+    name: [...DIMENSIONS, 'volume', 'specId'],
+  });
+  const form = { width, height, depth, volume, specId };
+  const litres = volumeText(form);
+  const { reason, onBlur } = useFieldCheck('volume', readVolume(litres));
+
+  return (
+    <Card title={t('registration.panel.title')}>
+      {lastPanel && !readOnly && (
+        <RepeatButton
+          label={t('registration.panel.sameAsLast')}
+          values={describePanel(t, lastPanel, specs)}
+          onPress={() => fill(panelToForm(lastPanel))}
+        />
+      )}
+      <Columns count={3}>
+        {DIMENSIONS.map((name) => (
+          <DimensionField key={name} name={name} text={form[name]} readOnly={readOnly} />
+        ))}
+      </Columns>
+      <FieldAnchor name="volume">
+        <TextField
+          label={t('registration.panel.volume')}
+          value={litres}
+          error={reason && t(`registration.panel.volumeError.${reason}`, VOLUME_RANGE)}
+          keyboardType="decimal-pad"
+          returnKeyType="done"
+          readOnly={readOnly}
+          trailing={
+            <Text tone="muted" className="px-3">
+              {t('registration.panel.litres')}
+            </Text>
+          }
+          onChangeText={(typed) => fill({ volume: typed })}
+          onBlur={onBlur}
+        />
+        {volume !== null && !readOnly && (
+          <Button
+            variant="link"
+            icon={Calculator}
+            label={t('registration.panel.recalculate')}
+            onPress={() => fill({ volume: null })}
+            className="-mb-2 self-start"
+          />
+        )}
+      </FieldAnchor>
+      <SpecChoice form={form} specs={specs} readOnly={readOnly} />
+    </Card>
+  );
+});

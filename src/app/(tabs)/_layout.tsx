@@ -1,0 +1,48 @@
+import { Tabs } from 'expo-router/js-tabs';
+import House from 'lucide-react-native/icons/house';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/icon';
+import { usePalette } from '@/hooks/use-palette';
+import { FONTS } from '@/lib/palette';
+
+const TABS = [
+  { name: 'index', title: 'home.title', icon: House },
+  { name: 'register', title: 'shops.title', icon: ScanQrCode },
+  { name: 'search', title: 'search.title', icon: Search },
+  { name: 'settings', title: 'settings.title', icon: Settings },
+] as const;
+
+export default function TabsLayout(): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: palette.ink,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarActiveBackgroundColor: palette.sunken,
+        tabBarLabelStyle: { fontFamily: FONTS.strong, fontWeight: 'normal', fontSize: 12 },
+        tabBarStyle: { height: 60 + insets.bottom, backgroundColor: palette.card, borderColor: palette.line },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(title),
+            tabBarIcon: ({ focused }) => <Icon as={icon} size={22} tone={focused ? 'ink' : 'muted'} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Page } from '@/components/common/page';
+import { openRegistrationScreen } from '@/components/registration/navigation';
+import { ShopChooser } from '@/components/shops/shop-chooser';
+import { useFocusedView } from '@/hooks/use-focused-view';
+import { usePhone, usePreferences } from '@/hooks/use-phone';
+
+export default function ShopPickerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { preferences } = usePhone();
+  const view = useFocusedView();
+  const regionId = usePreferences((remembered) => remembered.regionId);
+  const marketId = usePreferences((remembered) => remembered.marketId);
+  return (
+    <Page title={t('shops.title')}>
+      <ShopChooser
+        view={view}
+        place={{ regionId, marketId }}
+        onPlaceChange={preferences.setState}
+        onChoose={openRegistrationScreen}
+      />
+    </Page>
+  );
+}

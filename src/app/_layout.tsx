@@ -1,0 +1,47 @@
+import '../../global.css';
+import '@/lib/i18n';
+
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { PhoneGate } from '@/components/common/phone-gate';
+import { ToastHost } from '@/components/common/toast';
+import { ThemeScope } from '@/components/ui/theme-scope';
+import { usePalette } from '@/hooks/use-palette';
+import { useSession } from '@/hooks/use-phone';
+import { useQrDecoder } from '@/hooks/use-qr-decoder';
+
+function Screens(): ReactNode {
+  const palette = usePalette();
+  const signedIn = useSession((session) => session.user !== null);
+  useQrDecoder();
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}>
+      <Stack.Protected guard={signedIn}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="registration/[shopId]" />
+        <Stack.Screen name="consent/[shopId]" />
+      </Stack.Protected>
+      <Stack.Protected guard={!signedIn}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+// No view here may carry a class: NativeWind would wrap it, and scroll views beneath would stop panning on phones.
+export default function RootLayout(): ReactNode {
+  return (
+    <KeyboardProvider>
+      <ThemeScope>
+        <StatusBar style="auto" />
+        <PhoneGate>
+          <Screens />
+        </PhoneGate>
+        <ToastHost />
+      </ThemeScope>
+    </KeyboardProvider>
+  );
+}

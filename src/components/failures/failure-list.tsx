@@ -1,0 +1,51 @@
+import { isAuthorOrManager } from '@domain';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout } from '@/components/common/callout';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useRecords, useUser } from '@/hooks/use-phone';
+
+import { DiscardButton } from './discard-button';
+import { Versions } from './versions';
+import { WaysOut } from './ways-out';
+import { describeChange, describeFailure } from './wording';
+
+export function FailureList(): ReactNode {
+  const { t } = useTranslation();
+  const user = useUser();
+  const unsent = useRecords((records) => records.unsent);
+  const unreadable = useRecords((records) => records.unreadable);
+  const badge = <Badge tone="danger" icon={CircleAlert} label={t('failures.title')} />;
+  return (
+    <>
+      {unsent.map((work) => {
+        const { id, failure, change } = work;
+        if (!failure) return null;
+        const conflict = failure.reason === 'stale' || failure.reason === 'consent_conflict';
+        return (
+          <Card key={id} title={work.shopName} aside={badge}>
+            <Text tone="muted">{describeChange(t, change)}</Text>
+            <Callout tone="danger" message={describeFailure(t, failure)} />
+            {user && isAuthorOrManager(user, work.author.id) && (
+              <>
+                <Versions change={change} failure={failure} />
+                <WaysOut work={work} failure={failure} />
+                <DiscardButton itemId={id} label={t(conflict ? 'failures.keepTheirs' : 'common.discard')} />
+              </>
+            )}
+          </Card>
+        );
+      })}
+      {unreadable.map((id) => (
+        <Card key={id} title={t('failures.unreadable')} aside={badge}>
+          <Callout tone="danger" message={t('failures.unreadableReason')} />
+          <DiscardButton itemId={id} label={t('common.discard')} />
+        </Card>
+      ))}
+    </>
+  );
+}

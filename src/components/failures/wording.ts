@@ -1,0 +1,31 @@
+import { EDIT_WINDOW_DAYS } from '@domain';
+import type { TFunction } from 'i18next';
+
+import type { Change, Failure } from '@/stores/records/types';
+
+const NAMED_FIELDS = ['marketId', 'name', 'panel', 'photos', 'noticeVersion'] as const;
+
+export function describeChange(t: TFunction, change: Change): string {
+  if (change.kind === 'sensor') return t('failures.kind.sensor', { serial: change.sensor.serial });
+  if (change.kind === 'deletion') return t('failures.kind.deletion', { serial: change.serial });
+  if (change.kind === 'rename') return t('failures.kind.rename', { name: change.name });
+  return t(`failures.kind.${change.kind}`);
+}
+
+export function describeFailure(t: TFunction, failure: Failure): string {
+  switch (failure.reason) {
+    case 'name_conflict':
+      return t('failures.reason.name_conflict', { name: failure.existing.name });
+    case 'duplicate_serial':
+    case 'duplicate_mac':
+      return t('registration.duplicate', { shop: failure.existing.shopName });
+    case 'invalid': {
+      const names = Object.keys(failure.fields).map((path) =>
+        t(`failures.field.${NAMED_FIELDS.find((name) => path.startsWith(name)) ?? 'other'}`),
+      );
+      return t('failures.reason.invalid', { fields: [...new Set(names)].join(', ') });
+    }
+    default:
+      return t(`failures.reason.${failure.reason}`, { days: EDIT_WINDOW_DAYS });
+  }
+}

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { openRegistrationScreen } from '@/components/registration/navigation';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { usePhone } from '@/hooks/use-phone';
+import type { Draft } from '@/stores/drafts/types';
+import type { RecordsView } from '@/stores/records/types';
+
+const resume = ({ kind, shopId, recordId }: Draft): void =>
+  kind === 'sensor' ? openRegistrationScreen(shopId, recordId) : router.push(`/consent/${shopId}`);
+
+/** A draft is neither counted nor sent, so without this list it could be forgotten. */
+export function DraftsCard({ view }: { view: RecordsView }): ReactNode {
+  const { t } = useTranslation();
+  const drafts = usePhone().drafts.list();
+  if (drafts.length === 0) return null;
+  return (
+    <Card title={t('home.unfinished')}>
+      {drafts.map((draft) => (
+        <Pressable
+          key={draft.recordId}
+          role="button"
+          onPress={() => resume(draft)}
+          className="min-h-12 flex-row items-center active:opacity-60"
+        >
+          <View className="flex-1">
+            <Text variant="strong">{view.shop(draft.shopId)?.name}</Text>
+            <Text variant="caption" tone="muted">
+              {t(`home.draftKind.${draft.kind}`)}
+            </Text>
+          </View>
+          <Icon as={ChevronRight} tone="muted" />
+        </Pressable>
+      ))}
+    </Card>
+  );
+}

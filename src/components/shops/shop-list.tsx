@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/common/empty-state';
+import type { RecordsView } from '@/stores/records/types';
+
+import { ShopRow } from './shop-row';
+
+const BATCH = 40;
+
+export function NotDownloaded(): ReactNode {
+  const { t } = useTranslation();
+  return <EmptyState icon={CloudDownload} title={t('shops.notDownloaded')} detail={t('shops.notDownloadedDetail')} />;
+}
+
+interface ShopListProps {
+  view: RecordsView;
+  shopIds: readonly string[];
+  query: string;
+  /** Adds the market and the serial to each row. */
+  detailed?: boolean;
+  header: ReactElement;
+  empty: ReactElement;
+  onChoose: (shopId: string, sensorId?: string) => void;
+}
+
+export function ShopList({ view, shopIds, query, detailed, header, empty, onChoose }: ShopListProps): ReactNode {
+  // FlashList lays out every item that it is given, so it gets more only as the end comes near.
+  const [reach, setReach] = useState({ query, rows: BATCH });
+  const rows = reach.query === query ? reach.rows : BATCH;
+  return (
+    <FlashList
+      data={shopIds.slice(0, rows)}
+      onEndReached={() => rows < shopIds.length && setReach({ query, rows: rows * 2 })}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
+      ListEmptyComponent={view.downloaded ? empty : <NotDownloaded />}
+      renderItem={({ item }) => {
+        const hit = view.hit(item, query);
+        if (!hit) return null;
+        const { consent: _consent, ...shop } = hit.shop;
+        const details = detailed && {
+          market: view.market(shop.marketId),
+          sensorId: hit.sensor?.id,
+          serial: hit.sensor?.serial,
+        };
+        return <ShopRow {...shop} {...details} onPress={onChoose} />;
+      }}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { Market } from '@domain';
+import type { TFunction } from 'i18next';
+import Check from 'lucide-react-native/icons/check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Text } from '@/components/ui/text';
+import type { ShopView } from '@/stores/records/types';
+
+export const describePlace = (t: TFunction, { unitNo }: Pick<ShopView, 'unitNo'>, market?: Market): string =>
+  [market?.name, unitNo && t('shops.unit', { unitNo })].filter(Boolean).join(' · ');
+
+interface ShopRowProps extends Omit<ShopView, 'consent' | 'marketId'> {
+  /** Search rows also name the market and the sensor. */
+  market?: Market;
+  sensorId?: string;
+  serial?: string;
+  onPress: (shopId: string, sensorId?: string) => void;
+}
+
+function DoneBadge({ done, label }: { done: boolean; label: string }): ReactNode {
+  return <Badge tone={done ? 'success' : 'muted'} icon={done ? Check : CircleDashed} label={label} />;
+}
+
+export const ShopRow = memo(function ShopRow(props: ShopRowProps): ReactNode {
+  const { id, name, hasSensor, hasConsent, market, sensorId, serial, onPress } = props;
+  const { t } = useTranslation();
+  const place = describePlace(t, props, market);
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress(id, sensorId)}
+      className="mx-4 mb-2 gap-1 rounded-xl bg-card px-4 py-3 shadow-xs active:opacity-60"
+    >
+      <Text variant="strong">{name}</Text>
+      {place !== '' && (
+        <Text variant="caption" tone="muted">
+          {place}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap items-center gap-2">
+        {market ? (
+          <Text variant="label" className="shrink grow">
+            {serial ?? t('shops.noSerial')}
+          </Text>
+        ) : (
+          <DoneBadge done={hasSensor} label={t(hasSensor ? 'shops.hasSensor' : 'shops.noSensor')} />
+        )}
+        <DoneBadge done={hasConsent} label={t(hasConsent ? 'shops.hasConsent' : 'shops.noConsent')} />
+      </View>
+    </Pressable>
+  );
+});

@@ -8,12 +8,22 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 export const shopOnServer = async (server, name = 'Shop A') =>
   (await server.call(INSTALLER, 'GET', '/meta')).shops.find((shop) => shop.name === name);
 
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+export async function submitSignIn(page, email, password = PASSWORD) {
+  await field(page, 'E-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button(page, 'Sign in').click();
+}
+
+export async function signIn(page, email = INSTALLER) {
+  await submitSignIn(page, email);
+  await expect(page.getByText(/last synced/)).toBeVisible();
+}
+
 /** Signs in, and opens Shop A's registration form by its address. */
 export async function openShopForm(page, server, email = INSTALLER) {
-  await page.getByLabel('E-mail', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await button(page, 'Sign in').click();
-  await expect(page.getByText('Central Market').first()).toBeVisible();
+  await signIn(page, email);
   await page.goto(`/registration/${(await shopOnServer(server)).id}`);
   await expect(page.getByRole('button', { name: /^Consent: / })).toBeVisible();
 }

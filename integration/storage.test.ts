@@ -109,6 +109,36 @@ test('a form opened before its record synced still shows its photo, and saves', 
   expect(await phone.app.remote.photoSource(opened.photos[0])).toBeNull();
 });
 
+describe.each([
+  ['deleted', 'registerAsNew', (other, id) => other.app.work.deleteSensor(id)],
+  ['stale', 'overwrite', async (other, id) => other.edit(id, { photos: [await takePhoto(other.app)] })],
+])('a form opened before its record synced, and %s by the time it is saved', (reason, wayOut, interfere) => {
+  test.each([false, true])('keeps its photo (restart: %s)', async (restarts) => {
+    phone.setOnline(false);
+    const id = await phone.register('Bakery', 1);
+    const opened = phone.view.sensor(id);
+    await phone.reconnect();
+    const [{ objectKey }] = await world.rows('photos');
+    const other = await world.phone('manager');
+    await interfere(other, id);
+    await other.idle();
+    if (restarts) {
+      phone.app.drafts.save({ ...draftOf(opened), basis: opened.basis });
+      phone.start();
+    }
+    await phone.app.sync.now();
+
+    phone.app.work.saveSensor({ ...opened, ratedCurrentA: 50 }, opened.basis);
+    await phone.idle();
+    expect(phone.reasons).toEqual([reason]);
+    phone.app.failures[wayOut](phone.failedId);
+    await phone.idle();
+    expect(phone.view.sensorsOf(opened.shopId)).toMatchObject([
+      { ratedCurrentA: 50, delivery: 'synced', photos: [{ objectKey }] },
+    ]);
+  });
+});
+
 test('a cursor that the server never issued starts over, and says so', async () => {
   phone.disk.cache.set('head', JSON.stringify({ ...JSON.parse(phone.disk.cache.get('head')), cursor: 'foreign' }));
   await phone.start().sync.idle();

@@ -13,6 +13,7 @@ import type { Session } from '@/stores/session/store';
 import type { SyncStatus } from '@/stores/sync-status/store';
 
 import type { Outcome, StorageFull } from './types';
+import type { WithUploadedKey } from './uploaded-keys';
 
 /** What every service is built from. */
 export interface Context {
@@ -24,6 +25,7 @@ export interface Context {
   syncStatus: StoreApi<SyncStatus>;
   preferences: StoreApi<Preferences>;
   files: PhotoFiles;
+  withUploadedKey: WithUploadedKey;
   clock: Clock;
   now(): string;
   newId(): string;

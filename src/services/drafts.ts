@@ -9,7 +9,7 @@ export function dropSavedDrafts({ outbox, drafts }: Context): void {
   for (const stored of drafts.all()) if (saved.has(stored.stamp)) drafts.remove(stored);
 }
 
-export function createDrafts({ drafts, outbox, session }: Context): Drafts {
+export function createDrafts({ drafts, outbox, session, withUploadedKey }: Context): Drafts {
   const signedIn = (): string | undefined => session.store.getState().user?.id;
   // A form can report its last change just after the session has expired.
   let lastUserId = signedIn();
@@ -24,7 +24,9 @@ export function createDrafts({ drafts, outbox, session }: Context): Drafts {
     drafts.all().flatMap(({ userId, draft }) => (userId === signedIn() ? inItsShop(draft) : []));
 
   return {
-    save: (draft) => lastUserId !== undefined && tryWrite(() => drafts.put(lastUserId!, draft)),
+    save: (draft) =>
+      lastUserId !== undefined &&
+      tryWrite(() => drafts.put(lastUserId!, { ...draft, photos: draft.photos.map(withUploadedKey) })),
     get(recordId) {
       const found = stored(recordId);
       return found && inItsShop(found.draft);

@@ -27,6 +27,7 @@ import { createPhotoKeeper } from './photos';
 import { createRemote } from './remote';
 import { createWorker, type Worker } from './sync/worker';
 import type { Account, Failures, Photos, Remote, Work } from './types';
+import { rememberUploadedKeys } from './uploaded-keys';
 import { createFailures } from './work/failures';
 import { createWork } from './work/work';
 
@@ -66,15 +67,17 @@ export function createPhone({ env, storage, files, clock, connectivity, newId, t
   const session = createSession(storage, env.serverUrl, time, transport);
   const cache = createCache(storage.cache, clock.breathe);
   const outbox = createOutbox(storage.outbox);
+  const drafts = createDraftStore(storage.drafts, newId, (draft) => photos.releaseAll(draft.photos));
   const context: Context = {
     cache,
     outbox,
     session,
-    drafts: createDraftStore(storage.drafts, newId, (draft) => photos.releaseAll(draft.photos)),
+    drafts,
     records: createRecords(cache, outbox, session.store),
     syncStatus: createSyncStatus(connectivity.online),
     preferences: createPreferences(storage.settings),
     files,
+    withUploadedKey: rememberUploadedKeys(outbox, drafts),
     clock,
     now: time.now,
     newId,

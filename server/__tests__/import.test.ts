@@ -26,6 +26,10 @@ describe.each(ENGINES)('import on %s', (engine) => {
       'with semicolons, other headings and more columns',
       'Note;UNIT; Shop ;Market;Region\n"a\nb";가-1;행복상회;남대문시장;서울\n;2;Kim, Lee;남대문 시장;서울\n;;똠방각하 수산;자갈치시장;부산',
     ],
+    [
+      'with a heading of two lines',
+      `No,"Owner\nname",${LIST.trim().replace('unit', 'unit,memo').replaceAll('\n', '\n1,Owner,')}`,
+    ],
     ['with tabs', LIST.replace(/,(?! )/g, '\t')],
   ])('reads a list %s', async (_how, text) => {
     const { registry } = await emptyRegistry(engine);

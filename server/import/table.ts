@@ -5,6 +5,8 @@ import { OperatorError } from '../operator-error';
 import type { Problems } from './problems';
 
 const HEADER_WITHIN_LINES = 50;
+/** One row, whose quoted cells may hold line breaks. */
+const FIRST_ROW = /^(?:"[^"]*"|[^"\n]+|")*/;
 
 export type Row<Column extends string> = Record<Column, string> & { line: number };
 
@@ -21,8 +23,9 @@ const isBlank = (cell: string): boolean => cell.trim() === '';
 /** The separator is detected on the header alone, since a title or a decimal comma would mislead the library. */
 function findHeader(lines: string[], required: readonly string[]): { index: number; delimiter: string } {
   let lacking = required;
-  for (const [index, line] of lines.entries()) {
-    const { data, meta } = Papa.parse<string[]>(line, { delimitersToGuess: [',', ';', '\t', '|'] });
+  for (const index of lines.keys()) {
+    const [row] = FIRST_ROW.exec(lines.slice(index).join('\n'))!;
+    const { data, meta } = Papa.parse<string[]>(row, { delimitersToGuess: [',', ';', '\t', '|'] });
     const headings = (data[0] ?? []).map(headingKey);
     const missing = required.filter((column) => !headings.includes(headingKey(column)));
     if (missing.length === 0) return { index, delimiter: meta.delimiter };

@@ -61,13 +61,7 @@ export const specsToForm = ({ ratedVoltageV, ratedCurrentA, phase }: SensorSpecs
   phase,
 });
 
-export function panelToForm({
-  widthMm,
-  heightMm,
-  depthMm,
-  protectedVolumeL,
-  extinguisherSpecId,
-}: PanelDetails): PanelForm {
+function panelToForm({ widthMm, heightMm, depthMm, protectedVolumeL, extinguisherSpecId }: PanelDetails): PanelForm {
   const calculated = protectedVolumeL === panelVolume(widthMm, heightMm, depthMm);
   return {
     width: String(widthMm),
@@ -76,6 +70,12 @@ export function panelToForm({
     volume: calculated ? null : protectedVolumeL.toFixed(1),
     specId: extinguisherSpecId,
   };
+}
+
+/** The last panel for a new form. A spec that was simply the smallest fit goes on following the volume. */
+export function repeatedPanel(panel: PanelDetails, specs: readonly ExtinguisherSpec[]): PanelForm {
+  const followsVolume = smallestFittingSpec(specs, panel.protectedVolumeL)?.id === panel.extinguisherSpecId;
+  return { ...panelToForm(panel), ...(followsVolume && { specId: null }) };
 }
 
 export function registrationToForm(registration: Registration): RegistrationForm {

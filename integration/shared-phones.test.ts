@@ -88,6 +88,9 @@ test('the server changes only with nothing unsent, and leaves nothing of the old
 
   await phone.reconnect();
   phone.setOnline(false);
+  phone.app.drafts.save({ kind: 'sensor', recordId: 'draft', shopId: 'shop', basis: null, values: {}, photos: [] });
+  expect(await changeServer('registry.example.com')).toMatchObject({ reason: 'work_unsent' });
+  phone.app.drafts.discard('draft');
   expect(await changeServer(' Registry.example.com/ ')).toEqual({ ok: true });
   phone.start();
   expect(phone.app.session.getState()).toMatchObject({ serverUrl: 'https://registry.example.com', user: null });

@@ -38,6 +38,8 @@ export async function expectAccessible(page, name) {
     await page.setViewportSize({ width, height });
     const { violations } = await new AxeBuilder({ page })
       .setLegacyMode()
+      // It may be fading, and has the colours of a solid button.
+      .exclude('[data-testid=toast]')
       .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
       .analyze();
     if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/${name}-${width}.png` });

@@ -46,6 +46,14 @@ export function useRegistrationDraft(
     });
   }, [subscribe, keep, drafts, recordId, opening, untouched]);
 
+  // A draft stored only for the system picker is not unfinished work.
+  useEffect(
+    () => () => {
+      if (JSON.stringify(drafts.get(recordId)?.values) === JSON.stringify(untouched)) drafts.discard(recordId);
+    },
+    [drafts, recordId, untouched],
+  );
+
   const stop = useCallback(() => {
     stopped.current = true;
   }, []);

@@ -54,14 +54,14 @@ export function createAccount(context: Context, worker: Worker, allowHttp: boole
       const address = readServerAddress(text, allowHttp);
       if (!address.ok) return address;
       if (address.value === session.store.getState().serverUrl) return { ok: true };
-      if (records.getState().pending > 0) return { ok: false, reason: 'work_unsent' };
+      if (records.getState().pending > 0 || context.drafts.all().length > 0)
+        return { ok: false, reason: 'work_unsent' };
 
       await signOut();
       await worker.idle();
       // The address comes last, so that a kill never leaves one server's data under another's.
       await context.cache.clear();
       context.outbox.clear();
-      context.drafts.all().forEach(context.drafts.remove);
       context.preferences.setState({ regionId: null, marketId: null, lastPanel: null });
       context.syncStatus.setState({ problem: null, wasReset: false });
       session.moveTo(address.value);

@@ -1,1 +1,1 @@
-export {};
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));

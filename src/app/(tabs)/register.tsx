@@ -16,6 +16,7 @@ export default function ShopPickerScreen(): ReactNode {
   return (
     <Page title={t('shops.title')}>
       <ShopChooser
+        canAdd
         view={view}
         place={{ regionId, marketId }}
         onPlaceChange={preferences.setState}

@@ -22,7 +22,7 @@ export function Page({ title, onBack, action, children }: PageProps): ReactNode 
   return (
     <View role="main" className="flex-1 bg-page">
       <View className="border-b border-line bg-card" style={{ paddingTop: insets.top }}>
-        <View className="min-h-14 w-full max-w-2xl flex-row flex-wrap items-center self-center px-4 py-1">
+        <View className="min-h-14 w-full max-w-2xl flex-row items-center self-center px-4 py-1">
           {onBack && (
             <Button
               variant="link"
@@ -33,7 +33,7 @@ export function Page({ title, onBack, action, children }: PageProps): ReactNode 
               className="-ml-3"
             />
           )}
-          <Text variant={onBack ? 'heading' : 'title'} className="shrink grow">
+          <Text variant={onBack ? 'heading' : 'title'} className="flex-1">
             {title}
           </Text>
           {action}

@@ -15,7 +15,7 @@ function Toast({ message: { message, description } }: MessageComponentProps): Re
   useAnnouncement([message, description].join(' '));
   return (
     <View className="w-full max-w-2xl self-center px-2" style={{ paddingTop: insets.top + 4 }}>
-      <View role="status" className="min-h-12 justify-center rounded-xl bg-primary px-4 py-2 shadow-md">
+      <View testID="toast" role="status" className="min-h-12 justify-center rounded-xl bg-primary px-4 py-2 shadow-md">
         <Text variant="strong" tone="on-primary">
           {message}
         </Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { Page } from '@/components/common/page';
+import { DiscardDraftButton } from '@/components/registration/removal-buttons';
 import { usePhone, useView } from '@/hooks/use-phone';
 import { openConsent } from '@/services/open-consent';
 
@@ -25,8 +26,17 @@ export function ConsentPage({ shopId, itemId, onLeave }: ConsentPageProps): Reac
 
   if (!shop || !opened.ok) {
     const reason = opened.ok ? 'not_found' : opened.reason;
+    const draft = shop ? undefined : phone.drafts.forShop(shopId, 'consent');
+    const discard = (recordId: string): void => {
+      phone.drafts.discard(recordId);
+      onLeave();
+    };
     return (
-      <Page title={t('consent.title')} onBack={onLeave}>
+      <Page
+        action={draft && <DiscardDraftButton onDiscard={() => discard(draft.recordId)} />}
+        title={t('consent.title')}
+        onBack={onLeave}
+      >
         <EmptyState icon={FileX} title={t('consent.cannotOpen.title')} detail={t(`consent.cannotOpen.${reason}`)} />
       </Page>
     );

@@ -41,7 +41,9 @@ export function WaysOut({ work, failure }: { work: UnsentWork; failure: Failure 
             <RenameShopSheet
               shop={{ id: shopId, name: work.shopName }}
               onClose={() => setRenaming(false)}
-              onUseExisting={openRegistrationScreen}
+              onUseExisting={(existingId) =>
+                existingId === failure.existing.id ? adoptExisting() : openRegistrationScreen(existingId)
+              }
             />
           )}
         </>
@@ -51,7 +53,9 @@ export function WaysOut({ work, failure }: { work: UnsentWork; failure: Failure 
     case 'invalid':
     case 'photo_missing':
     case 'photo_refused':
-      return <Button label={t('failures.edit')} onPress={edit} />;
+      return (
+        (change.kind === 'sensor' || change.kind === 'consent') && <Button label={t('failures.edit')} onPress={edit} />
+      );
     case 'shop_deleted':
       return action(t('failures.addShopAgain'), failures.addShopAgain);
     case 'stale':

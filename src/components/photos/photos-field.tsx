@@ -1,7 +1,7 @@
 import { PHOTO_COUNT, type PhotoRef } from '@domain';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -25,6 +25,8 @@ interface PhotosFieldProps {
   onRemove: (photo: PhotoRef) => void;
   /** Android may kill the app behind the system picker: the form must be stored now. */
   onLeaveApp: () => void;
+  /** While picked pictures are still being stored, a save would leave them out. */
+  onArriving?: (arriving: boolean) => void;
   readOnly?: boolean;
 }
 
@@ -32,7 +34,7 @@ export function PhotosField(props: PhotosFieldProps): ReactNode {
   return props.readOnly ? <PhotoGrid photos={props.photos} arriving={0} /> : <EditablePhotos {...props} />;
 }
 
-function EditablePhotos({ recordId, photos, onAdd, onRemove, onLeaveApp }: PhotosFieldProps): ReactNode {
+function EditablePhotos({ recordId, photos, onAdd, onRemove, onLeaveApp, onArriving }: PhotosFieldProps): ReactNode {
   const { t } = useTranslation();
   const libraryDenied = useLibraryDenied();
   const [cameraOpen, setCameraOpen] = useState(false);
@@ -44,6 +46,7 @@ function EditablePhotos({ recordId, photos, onAdd, onRemove, onLeaveApp }: Photo
     onAdd,
     onFailure: (reason) => (reason === 'form_closed' ? showToast(t('photos.failure.form_closed')) : setFailure(reason)),
   });
+  useEffect(() => onArriving?.(arriving > 0), [arriving, onArriving]);
 
   const openCamera = (): void => {
     Keyboard.dismiss();

@@ -3,9 +3,9 @@ import {
   type ExtinguisherSpec,
   type PanelDetails,
   type PanelForm,
-  panelToForm,
   readDimension,
   readVolume,
+  repeatedPanel,
   VOLUME_RANGE,
   volumeText,
 } from '@domain';
@@ -58,7 +58,6 @@ function DimensionField({ name, text, readOnly }: DimensionFieldProps): ReactNod
         returnKeyType={last ? 'done' : 'next'}
         submitBehavior={last ? 'blurAndSubmit' : 'submit'}
         onSubmitEditing={last ? undefined : () => KeyboardController.setFocusTo('next')}
-        selectTextOnFocus
         readOnly={readOnly}
         onChangeText={(typed) => fill({ [name]: typed })}
         onBlur={onBlur}
@@ -85,7 +84,7 @@ export const PanelCard = memo(function PanelCard({ readOnly }: { readOnly: boole
         <RepeatButton
           label={t('registration.panel.sameAsLast')}
           values={describePanel(t, lastPanel, specs)}
-          onPress={() => fill(panelToForm(lastPanel))}
+          onPress={() => fill(repeatedPanel(lastPanel, specs))}
         />
       )}
       <Columns count={3}>

@@ -14,6 +14,7 @@ interface PhotosCardProps {
   recordId: string;
   readOnly: boolean;
   onLeaveApp: () => void;
+  onArriving: (arriving: boolean) => void;
 }
 
 export const PhotosCard = memo(function PhotosCard(props: PhotosCardProps): ReactNode {

@@ -9,7 +9,7 @@ import {
 } from '@domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -60,7 +60,9 @@ export function RegistrationEditor({
   const saveRegistration = useSaveRegistration(opened);
   const { anchors, scrollRef, contentRef, scrollTo } = useScrollToField();
   const [problem, setProblem] = useState<'storage_full' | EditLock>();
+  const [photosArriving, setPhotosArriving] = useState(false);
   const finished = useRef(false);
+  const shopId = useWatch({ control: form.control, name: 'shopId' });
 
   const saved = view.sensor(opened.recordId);
   const lock = saved ? work.lockOn(saved) : null;
@@ -111,8 +113,13 @@ export function RegistrationEditor({
               <IdentityCard recordId={opened.recordId} readOnly={readOnly} onAddScanned={onAddScanned} />
               <SpecsCard readOnly={readOnly} />
               <PanelCard readOnly={readOnly} />
-              <PhotosCard recordId={opened.recordId} readOnly={readOnly} onLeaveApp={draft.keep} />
-              <ConsentRow shopId={opened.shopId} />
+              <PhotosCard
+                recordId={opened.recordId}
+                readOnly={readOnly}
+                onLeaveApp={draft.keep}
+                onArriving={setPhotosArriving}
+              />
+              <ConsentRow shopId={shopId} />
               {saved && user && mayDeleteSensors(user) && <DeleteSensorButton sensor={saved} onDeleted={finish} />}
             </View>
           </PageScroll>
@@ -126,7 +133,9 @@ export function RegistrationEditor({
             <ReadBack />
             <Button
               label={t('common.save')}
-              onPress={() => void form.handleSubmit(save, (errors) => scrollTo(Object.keys(errors)[0] ?? 'serial'))()}
+              busy={photosArriving}
+              disabled={photosArriving}
+              onPress={() => void form.handleSubmit(save, (errors) => scrollTo(...Object.keys(errors)))()}
             />
           </PageFooter>
         )}

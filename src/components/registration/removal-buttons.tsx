@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,14 @@ export function DiscardDraftButton({ onDiscard }: { onDiscard: () => void }): Re
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button variant="link" label={t('registration.draft.discard')} onPress={() => setAsking(true)} />
+      <Button
+        variant="link"
+        icon={Undo2}
+        iconOnly
+        className="-mr-3"
+        label={t('registration.draft.discard')}
+        onPress={() => setAsking(true)}
+      />
       {asking && (
         <ConfirmSheet
           destructive

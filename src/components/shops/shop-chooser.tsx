@@ -19,9 +19,11 @@ interface ShopChooserProps {
   place: Place;
   onPlaceChange: (place: Place) => void;
   onChoose: (shopId: string) => void;
+  /** Off inside a modal: iOS cannot close a sheet and the modal under it at once. */
+  canAdd?: boolean;
 }
 
-export function ShopChooser({ view, place, onPlaceChange, onChoose }: ShopChooserProps): ReactNode {
+export function ShopChooser({ view, place, onPlaceChange, onChoose, canAdd }: ShopChooserProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [adding, setAdding] = useState(false);
@@ -39,7 +41,11 @@ export function ShopChooser({ view, place, onPlaceChange, onChoose }: ShopChoose
   const empty = (): ReactElement => {
     if (market)
       return (
-        <EmptyState icon={Store} title={t(query ? 'shops.noMatch' : 'shops.emptyMarket')} detail={t('shops.addHint')} />
+        <EmptyState
+          icon={Store}
+          title={t(query ? 'shops.noMatch' : 'shops.emptyMarket')}
+          detail={canAdd ? t('shops.addHint') : undefined}
+        />
       );
     if (view.markets.length === 0)
       return <EmptyState icon={MapPin} title={t('shops.noMarkets')} detail={t('shops.noMarketsDetail')} />;
@@ -63,7 +69,9 @@ export function ShopChooser({ view, place, onPlaceChange, onChoose }: ShopChoose
               onChange={onPlaceChange}
             />
             {market && <SearchBox label={t('shops.find')} query={query} onChange={setQuery} />}
-            {market && <Button variant="outline" icon={Plus} label={t('shops.add')} onPress={() => setAdding(true)} />}
+            {market && canAdd && (
+              <Button variant="outline" icon={Plus} label={t('shops.add')} onPress={() => setAdding(true)} />
+            )}
           </View>
         }
       />

@@ -33,6 +33,7 @@ export function RatingField({ name, text, value, error, asPrinted, children, ...
     <FieldAnchor name={name} className="gap-2">
       <TextField
         large
+        roomy={interpreted}
         label={t(`specs.${name}`)}
         value={text}
         error={error}
@@ -42,7 +43,6 @@ export function RatingField({ name, text, value, error, asPrinted, children, ...
         // Case is left alone: the reader ignores it, and "mA" should look as it does on the plate.
         autoCapitalize="none"
         returnKeyType="done"
-        selectTextOnFocus={!interpreted}
         trailing={
           <Text variant={interpreted ? 'strong' : 'body'} tone={interpreted ? 'success' : 'muted'} className="px-3">
             {beside}

@@ -32,6 +32,8 @@ function renameShop(context: Context, shopId: string, name: string): ReturnType<
   );
 }
 
+const evidenceId = ({ signature, paperPhoto }: ConsentEntry): string | undefined => (signature ?? paperPhoto)?.id;
+
 function saveConsent(context: Context, entry: ConsentEntry): ReturnType<Work['saveConsent']> {
   const shop = factsOfShop(context, entry.shopId);
   const replaced = replaceableItems(context, entry.id);
@@ -51,8 +53,11 @@ function saveConsent(context: Context, entry: ConsentEntry): ReturnType<Work['sa
     ...(isOnServer && { id: context.newId(), replacesId: entry.id }),
     ...(earlier?.kind === 'consent' && entry.replacesId === entry.id && { replacesId: earlier.consent.replacesId }),
   };
+  // Mending a refused consent does not change when it was signed.
+  const sameEvidence = earlier?.kind === 'consent' && evidenceId(earlier.consent) === evidenceId(consent);
+  const recordedAt = sameEvidence ? replaced[0]?.recordedAt : undefined;
   return writing(context, () =>
-    enqueue(context, { recordId: consent.id, change: { kind: 'consent', consent }, shop }, replaced),
+    enqueue(context, { recordId: consent.id, change: { kind: 'consent', consent }, shop, recordedAt }, replaced),
   );
 }
 

@@ -1,4 +1,5 @@
 import { type ConsentSummary, isConsentComplete } from '@domain';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -63,7 +64,18 @@ export function ConsentEditor({ shop, opened, onDiscarded, onLeave }: ConsentEdi
       <Page
         title={t('consent.title')}
         onBack={onLeave}
-        action={hasDraft && <Button variant="link" label={t('consent.discard')} onPress={() => setDiscarding(true)} />}
+        action={
+          hasDraft && (
+            <Button
+              variant="link"
+              icon={Undo2}
+              iconOnly
+              className="-mr-3"
+              label={t('consent.discard')}
+              onPress={() => setDiscarding(true)}
+            />
+          )
+        }
       >
         <PageScroll scrollEnabled={!signing}>
           <Text variant="title">{shop.name}</Text>

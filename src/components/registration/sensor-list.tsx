@@ -1,6 +1,6 @@
+import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Circle from 'lucide-react-native/icons/circle';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { type Advice, specsToForm, type SensorSpecs, type SpecsFix, type SpecsForm } from '@domain';
+import { type Advice, type SensorSpecs, type SpecsFix, type SpecsForm, specsToForm } from '@domain';
 import type { TFunction } from 'i18next';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import type { ReactNode } from 'react';

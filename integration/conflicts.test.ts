@@ -123,6 +123,19 @@ test('two phones replace one consent; the next one inherits a discarded one’s 
   expect(phone.view.shop(phone.shopId('Bakery')).consent.id).toBe(second);
 });
 
+test('mending a refused consent keeps the time when it was signed', async () => {
+  await race(
+    () => phone.collectConsent('Bakery'),
+    () => other.collectConsent('Bakery'),
+  );
+  const signedAt = phone.app.now();
+  const [{ change, failure }] = phone.state.unsent;
+  await world.time.advance(60_000, () => phone.idle());
+  phone.app.work.saveConsent({ ...change.consent, replacesId: failure.current.id, signerName: 'Corrected' });
+  await phone.idle();
+  expect(phone.view.shop(phone.shopId('Bakery')).consent).toMatchObject({ id: change.consent.id, signedAt });
+});
+
 test('an edit behind a discarded one does not overwrite what it never saw', async () => {
   const id = await syncedSensor();
   other.edit(id, { ratedCurrentA: 60 });

@@ -1,7 +1,7 @@
 import { percentWithSensor, type Totals } from '@domain';
 import { router } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -36,12 +36,14 @@ const TotalsBar = memo(function TotalsBar({
   );
 });
 
-export function ProgressList({ view }: { view: RecordsView }): ReactNode {
+export const ProgressList = memo(function ProgressList({ view }: { view: RecordsView }): ReactNode {
   const { t } = useTranslation();
+  // The first region fills the screen; the rest are drawn without holding up the start.
+  const regionsDrawn = useDeferredValue(Infinity, 1);
   if (!view.downloaded) return <NotDownloaded />;
   const progress = view.progress();
   if (progress.every(({ totals }) => totals.shops === 0)) return <EmptyState icon={Store} title={t('home.noShops')} />;
-  return progress.map(({ region, totals, markets }) => (
+  return progress.slice(0, regionsDrawn).map(({ region, totals, markets }) => (
     <Card key={region.id}>
       <TotalsBar major name={region.name} {...totals} />
       {markets.map(({ market, totals: inMarket }) => (
@@ -56,4 +58,4 @@ export function ProgressList({ view }: { view: RecordsView }): ReactNode {
       ))}
     </Card>
   ));
-}
+});

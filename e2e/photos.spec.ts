@@ -70,6 +70,13 @@ test('library pictures become upright JPEGs within 1600 px, never enlarged, with
   await expect(thumbnails(phone)).toHaveCount(6);
 });
 
+test('a shot taken before the first frame waits for it', async ({ phone, server }) => {
+  await openShopForm(phone, server);
+  await phone.evaluate(() => (window.cameraWarmUpMs = 2000));
+  await takePhoto(phone);
+  expect(await fileCount(phone)).toBe(1);
+});
+
 test('a synced photo leaves the phone and shows on another, as a placeholder offline', async ({
   phone,
   openPhone,

@@ -9,8 +9,10 @@ export const installCamera = (context) =>
       const canvas = Object.assign(document.createElement('canvas'), { width: 720, height: 960 });
       const pen = canvas.getContext('2d');
       const stream = canvas.captureStream();
+      const firstFrameAt = Date.now() + (window.cameraWarmUpMs ?? 0);
       const timer = setInterval(() => {
         if (!stream.active) return clearInterval(timer);
+        if (Date.now() < firstFrameAt) return;
         pen.fillStyle = '#6b7280';
         pen.fillRect(0, 0, 720, 960);
         pen.fillStyle = '#e5e7eb';

@@ -10,9 +10,7 @@ import { usePalette } from '@/hooks/use-palette';
 import { type IntakeFailure, usePhotoIntake } from '@/hooks/use-photo-intake';
 
 import { CameraScreen } from './camera-screen';
-
-// Close to lossless, since every shot is encoded once more. A browser would otherwise make a PNG.
-const SHOT = { quality: 0.92, imageType: 'jpg' } as const;
+import { takeShot } from './take-shot';
 
 interface PhotoCameraProps {
   title: string;
@@ -39,8 +37,8 @@ export function PhotoCamera({ title, full = false, lastShot, onAdd, onClose }: P
     const shot = (underWay.current = { thenClose: false });
     setBusy(true);
     setFailure(null);
-    const picture = await camera.current?.takePictureAsync({ ...SHOT }).catch(() => null);
-    const outcome = picture ? await takeIn(picture.uri) : 'shot_failed';
+    const picture = camera.current && (await takeShot(camera.current));
+    const outcome = picture ? await takeIn(picture) : 'shot_failed';
     underWay.current = null;
     setBusy(false);
     // A shot that cannot be decoded is the camera's failure, not a bad file. Either way the camera stays, to say so.

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
 const DOUBLE_TAP_MS = 400;
-let openedAt = -Infinity;
+let last = { shopId: '', at: 0 };
 
 export function openRegistrationScreen(shopId: string, sensorId?: string): void {
   // A double tap would stack two forms on one draft.
-  if (performance.now() - openedAt < DOUBLE_TAP_MS) return;
-  openedAt = performance.now();
+  if (shopId === last.shopId && performance.now() - last.at < DOUBLE_TAP_MS) return;
+  last = { shopId, at: performance.now() };
   router.push({ pathname: '/registration/[shopId]', params: { shopId, ...(sensorId && { sensor: sensorId }) } });
 }
 

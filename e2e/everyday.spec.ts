@@ -117,3 +117,18 @@ test.describe('on a server with no shops', () => {
     await expectAccessible(phone, 'home-empty');
   });
 });
+
+test.describe('in a market of 200 shops', () => {
+  const rows = Array.from({ length: 200 }, (_, index) => `North,Central Market,Stall ${100 + index}`);
+  test.use({ serverOptions: { shops: ['region,market,shop', ...rows].join('\n') } });
+
+  test('the list scrolls to its last shop', async ({ phone }) => {
+    await signIn(phone);
+    await steps.openTab(phone, 'Search');
+    await steps.shopRow(phone, 'Stall 100').hover();
+    await expect(async () => {
+      await phone.mouse.wheel(0, 3000);
+      await expect(steps.shopRow(phone, 'Stall 299')).toBeVisible({ timeout: 300 });
+    }).toPass({ intervals: [100], timeout: 60_000 });
+  });
+});

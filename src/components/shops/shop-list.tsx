@@ -8,7 +8,8 @@ import type { RecordsView } from '@/stores/records/types';
 
 import { ShopRow } from './shop-row';
 
-const BATCH = 40;
+const BATCH = 30;
+const SCREENS_AHEAD = 3;
 
 export function NotDownloaded(): ReactNode {
   const { t } = useTranslation();
@@ -33,8 +34,11 @@ export function ShopList({ view, shopIds, query, detailed, header, empty, onChoo
   return (
     <FlashList
       data={shopIds.slice(0, rows)}
-      onEndReached={() => rows < shopIds.length && setReach({ query, rows: rows * 2 })}
-      onEndReachedThreshold={2}
+      // Not onEndReached: in a browser a hidden tab has no height, and so is always at its end.
+      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+        const nearEnd = contentSize.height - contentOffset.y < layoutMeasurement.height * SCREENS_AHEAD;
+        if (nearEnd && rows < shopIds.length) setReach({ query, rows: rows * 2 });
+      }}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}

@@ -1,5 +1,4 @@
 import { type ConsentSummary, isConsentComplete } from '@domain';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { Keyboard } from 'react-native';
 
 import { Callout } from '@/components/common/callout';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { DiscardDraftButton } from '@/components/common/discard-draft-button';
 import { Page, PageFooter, PageScroll } from '@/components/common/page';
 import { showToast } from '@/components/common/toast';
 import { Button } from '@/components/ui/button';
@@ -35,7 +35,6 @@ export function ConsentEditor({ shop, opened, onDiscarded, onLeave }: ConsentEdi
   const { form, hasDraft, storageFull, save, discard } = useConsentForm(shop.id, opened);
   const keeper = useSignatureKeeper(form);
   const [signing, setSigning] = useState(false);
-  const [discarding, setDiscarding] = useState(false);
   const [replacing, setReplacing] = useState<{ old: ConsentSummary; values: ConsentValues } | null>(null);
   const current = shop.consent?.id === opened.id ? null : shop.consent;
 
@@ -64,18 +63,7 @@ export function ConsentEditor({ shop, opened, onDiscarded, onLeave }: ConsentEdi
       <Page
         title={t('consent.title')}
         onBack={onLeave}
-        action={
-          hasDraft && (
-            <Button
-              variant="link"
-              icon={Undo2}
-              iconOnly
-              className="-mr-3"
-              label={t('consent.discard')}
-              onPress={() => setDiscarding(true)}
-            />
-          )
-        }
+        action={hasDraft && <DiscardDraftButton onDiscard={startOver} />}
       >
         <PageScroll scrollEnabled={!signing}>
           <Text variant="title">{shop.name}</Text>
@@ -110,16 +98,6 @@ export function ConsentEditor({ shop, opened, onDiscarded, onLeave }: ConsentEdi
         >
           {weakens && <Text tone="muted">{describeMissing(t, replacing.values)}</Text>}
         </ConfirmSheet>
-      )}
-      {discarding && (
-        <ConfirmSheet
-          destructive
-          title={t('consent.discardTitle')}
-          message={t('consent.discardMessage')}
-          confirmLabel={t('common.discard')}
-          onConfirm={startOver}
-          onClose={() => setDiscarding(false)}
-        />
       )}
     </FormProvider>
   );

@@ -2,9 +2,9 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardDraftButton } from '@/components/common/discard-draft-button';
 import { EmptyState } from '@/components/common/empty-state';
 import { Page } from '@/components/common/page';
-import { DiscardDraftButton } from '@/components/registration/removal-buttons';
 import { usePhone, useView } from '@/hooks/use-phone';
 import { openConsent } from '@/services/open-consent';
 

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { usePhone } from '@/hooks/use-phone';
 
-import { describeChange } from './wording';
+import { describeChange, describeRefusal } from './wording';
 
 export function DiscardButton({ itemId, label }: { itemId: string; label: string }): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function DiscardButton({ itemId, label }: { itemId: string; label: string
   const dependents = asking ? failures.dependents(itemId) : [];
   const discard = (): void => {
     const outcome = failures.discard(itemId);
-    if (!outcome.ok) showToast(t(outcome.reason === 'forbidden' ? 'failures.reason.forbidden' : 'common.storageFull'));
+    if (!outcome.ok) showToast(describeRefusal(t, outcome.reason));
   };
   return (
     <>

@@ -12,6 +12,10 @@ export function describeChange(t: TFunction, change: Change): string {
   return t(`failures.kind.${change.kind}`);
 }
 
+/** Why a deletion or a discard did not happen. */
+export const describeRefusal = (t: TFunction, reason: 'forbidden' | 'storage_full'): string =>
+  t(reason === 'forbidden' ? 'failures.reason.forbidden' : 'common.storageFull');
+
 export function describeFailure(t: TFunction, failure: Failure): string {
   switch (failure.reason) {
     case 'name_conflict':

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Callout } from '@/components/common/callout';
+import { DiscardDraftButton } from '@/components/common/discard-draft-button';
 import { FieldAnchors } from '@/components/common/field-anchor';
 import { Page, PageFooter, PageScroll } from '@/components/common/page';
 import { showToast } from '@/components/common/toast';
@@ -27,11 +28,11 @@ import { useSaveRegistration } from '@/hooks/use-save-registration';
 import { useScrollToField } from '@/hooks/use-scroll-to-field';
 import type { OpenedRegistration } from '@/services/open-registration';
 
+import { DeleteSensorButton } from './delete-sensor-button';
 import { IdentityCard } from './identity-card';
 import { leaveRegistration, returnToShopPicker } from './navigation';
 import { PanelCard } from './panel-card';
 import { PhotosCard } from './photos-card';
-import { DeleteSensorButton, DiscardDraftButton } from './removal-buttons';
 import { ShopHeader } from './shop-header';
 
 interface RegistrationEditorProps extends PropsWithChildren {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect, useState } from 'react';
 
-import { device, renderOnDevice, returnToApp, scratchPicture } from '@/components/camera/__tests__/support/devices';
+import { device, renderOnDevice, returnToApp, scratchPicture } from '@/__tests__/support/devices';
 import { useSaveToLibrary } from '@/hooks/use-save-to-library';
 
 import { PhotosField } from '../photos-field';

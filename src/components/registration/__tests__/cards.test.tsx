@@ -4,7 +4,7 @@ import { Profiler } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
-import { renderOnDevice } from '@/components/camera/__tests__/support/devices';
+import { renderOnDevice } from '@/__tests__/support/devices';
 import { SpecsCard } from '@/components/specs/specs-card';
 
 import { IdentityCard } from '../identity-card';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { device, renderOnDevice, returnToApp } from '@/components/camera/__tests__/support/devices';
+import { device, renderOnDevice, returnToApp } from '@/__tests__/support/devices';
 
 import { Scanner } from '../scanner';
 

@@ -6,7 +6,7 @@ import type { z } from 'zod';
 export type Refusal = ApiError | { error: 'network' };
 export type Answer<Value> = { ok: true; value: Value } | { ok: false; refusal: Refusal };
 
-export interface ClientOptions {
+interface ClientOptions {
   serverUrl: string;
   token?: string;
   signal?: AbortSignal;

@@ -10,7 +10,7 @@ import { usePhone } from './use-phone';
 export type IntakeFailure = 'unreadable' | 'storage_full' | 'form_closed';
 
 /** Takes a scratch picture into a form, and deletes the scratch files. Gives the failure, or null. */
-export type PhotoIntake = (sourceUri: string) => Promise<IntakeFailure | null>;
+type PhotoIntake = (sourceUri: string) => Promise<IntakeFailure | null>;
 
 export function usePhotoIntake(onAdd: (photo: PhotoRef) => void): PhotoIntake {
   const { photos } = usePhone();

@@ -2,7 +2,7 @@ import type { Reading, RegistrationForm } from '@domain';
 import { useEffect } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 
-export type FieldName = keyof RegistrationForm;
+type FieldName = keyof RegistrationForm;
 
 /** Sets several fields as one change. */
 export function useFillFields(): (values: Partial<RegistrationForm>) => void {

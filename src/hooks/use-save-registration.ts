@@ -6,7 +6,7 @@ import type { Outcome, Work } from '@/services/types';
 import { usePhone } from './use-phone';
 import { useSaveToLibrary } from './use-save-to-library';
 
-export type SaveOutcome = ReturnType<Work['saveSensor']> | Outcome<{ reason: 'shop_gone' }>;
+type SaveOutcome = ReturnType<Work['saveSensor']> | Outcome<{ reason: 'shop_gone' }>;
 
 export function useSaveRegistration({
   recordId,

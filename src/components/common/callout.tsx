@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
@@ -16,17 +15,16 @@ const ICONS = { muted: Info, success: CircleCheck, warning: TriangleAlert, dange
 interface CalloutProps extends PropsWithChildren {
   tone: StatusTone;
   message: string;
-  icon?: LucideIcon;
 }
 
 /** A message on a tinted ground, with any buttons that answer it as children. */
-export function Callout({ tone, message, icon = ICONS[tone], children }: CalloutProps): ReactNode {
+export function Callout({ tone, message, children }: CalloutProps): ReactNode {
   const urgent = tone === 'danger' || tone === 'warning';
   useAnnouncement(urgent ? message : undefined);
   return (
     <View className={softGround({ tone, class: 'gap-2 rounded-lg p-3' })}>
       <View role={urgent ? 'alert' : undefined} className="flex-row gap-2">
-        <Icon as={icon} tone={tone} size={18} className="pt-px" />
+        <Icon as={ICONS[tone]} tone={tone} size={18} className="pt-px" />
         <Text variant="caption" tone={tone} className="flex-1">
           {message}
         </Text>

@@ -38,7 +38,7 @@ export function Field({ label, error, children }: FieldProps): ReactNode {
   );
 }
 
-export interface TextFieldProps extends Omit<InputProps, 'aria-label' | 'invalid'> {
+interface TextFieldProps extends Omit<InputProps, 'aria-label' | 'invalid'> {
   label: string;
   error?: string;
 }

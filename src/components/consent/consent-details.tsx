@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { Callout } from '@/components/common/callout';
+import { ValueRow } from '@/components/common/value-row';
 import { Thumbnail } from '@/components/photos/thumbnail';
-import { Text } from '@/components/ui/text';
 import { useConsentDetails } from '@/hooks/use-consent-details';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -22,22 +22,14 @@ export function ConsentDetails({ consentId }: { consentId: string }): ReactNode 
   const evidence = consent.method === 'signature' ? consent.signature : consent.paperPhoto;
   const missing = describeMissing(t, consent);
   const answer = (agreed: boolean): string => t(agreed ? 'consent.agreed' : 'consent.notAgreed');
-  const rows = [
-    [t('consent.signerName'), consent.signerName],
-    [t('consent.phone'), consent.signerPhone],
-    [t('consent.privacy.title'), answer(consent.privacyAgreed)],
-    [t('consent.installation.title'), answer(consent.installAgreed)],
-    [t('consent.wordingVersion'), String(consent.noticeVersion)],
-  ];
   return (
     <>
       {missing && <Callout tone="muted" message={missing} />}
-      {rows.map(([label, value]) => (
-        <View key={label} className="flex-row flex-wrap justify-between gap-x-3">
-          <Text tone="muted">{label}</Text>
-          <Text className="shrink">{value || t('consent.notGiven')}</Text>
-        </View>
-      ))}
+      <ValueRow label={t('consent.signerName')} value={consent.signerName || t('consent.notGiven')} />
+      <ValueRow label={t('consent.phone')} value={consent.signerPhone || t('consent.notGiven')} />
+      <ValueRow label={t('consent.privacy.title')} value={answer(consent.privacyAgreed)} />
+      <ValueRow label={t('consent.installation.title')} value={answer(consent.installAgreed)} />
+      <ValueRow label={t('consent.wordingVersion')} value={String(consent.noticeVersion)} />
       {evidence && (
         <Thumbnail
           photo={evidence}

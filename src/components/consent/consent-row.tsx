@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useRecords, useView } from '@/hooks/use-phone';
 
 import { consentStatus, STATUS_LOOKS } from './consent-status';
+import { openConsentScreen } from './navigation';
 
 export function ConsentRow({ shopId }: { shopId: string }): ReactNode {
   const { t } = useTranslation();
@@ -24,8 +24,7 @@ export function ConsentRow({ shopId }: { shopId: string }): ReactNode {
     <Pressable
       role="button"
       aria-label={`${t('consent.title')}: ${t(`consent.status.${status}`)}`}
-      // Unlike push, this opens one screen for a double tap.
-      onPress={() => router.navigate(`/consent/${shop.id}`)}
+      onPress={() => openConsentScreen(shop.id)}
       className="flex-row items-center gap-3 rounded-xl bg-card p-4 shadow-xs active:bg-sunken"
     >
       <Icon as={icon} tone={tone} className={softGround({ tone, class: 'rounded-full p-2.5' })} />

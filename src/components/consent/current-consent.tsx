@@ -1,5 +1,4 @@
 import { type ConsentSummary, isAuthorOrManager } from '@domain';
-import { format } from 'date-fns/format';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useUser } from '@/hooks/use-phone';
+import { formatTime } from '@/lib/format-time';
 
 import { ConsentDetails } from './consent-details';
 import { consentStatus, STATUS_LOOKS } from './consent-status';
@@ -25,7 +25,7 @@ export function CurrentConsent({ consent }: { consent: ConsentSummary }): ReactN
       title={t('consent.current')}
       aside={<Badge {...STATUS_LOOKS[status]} label={t(`consent.status.${status}`)} />}
     >
-      <Text tone="muted">{t(`consent.takenBy.${consent.method}`, { when: format(consent.signedAt, 'PPp') })}</Text>
+      <Text tone="muted">{t(`consent.takenBy.${consent.method}`, { when: formatTime(consent.signedAt) })}</Text>
       {maySee ? (
         <Button variant="outline" label={t('consent.viewDetails')} onPress={() => setOpen(true)} />
       ) : (

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { describePanel } from '@/components/registration/panel-card';
-import { describeSpecs } from '@/components/specs/read-back';
+import { describePanel } from '@/components/registration/describe-panel';
+import { describeSpecs } from '@/components/specs/describe-specs';
 import { Text } from '@/components/ui/text';
 import { useView } from '@/hooks/use-phone';
 import { formatTime } from '@/lib/format-time';

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/common/toast';
+import { openConsentScreen } from '@/components/consent/navigation';
 import { openRegistrationScreen } from '@/components/registration/navigation';
 import { RenameShopSheet } from '@/components/shops/shop-name-sheet';
 import { Button } from '@/components/ui/button';
@@ -24,9 +24,7 @@ export function WaysOut({ work, failure }: { work: UnsentWork; failure: Failure 
     return outcome;
   };
   const edit = (): void =>
-    change.kind === 'consent'
-      ? router.push(`/consent/${shopId}?item=${id}`)
-      : openRegistrationScreen(shopId, work.recordId);
+    change.kind === 'consent' ? openConsentScreen(shopId, id) : openRegistrationScreen(shopId, work.recordId);
 
   switch (failure.reason) {
     case 'network':

@@ -16,8 +16,6 @@ import { type PickFailure, useLibraryPicker } from '@/hooks/use-library-picker';
 import { PhotoGrid } from './photo-grid';
 import { Picture } from './picture';
 
-export { Thumbnail } from './thumbnail';
-
 interface PhotosFieldProps {
   recordId: string;
   photos: PhotoRef[];
@@ -26,8 +24,8 @@ interface PhotosFieldProps {
   /** Android may kill the app behind the system picker: the form must be stored now. */
   onLeaveApp: () => void;
   /** While picked pictures are still being stored, a save would leave them out. */
-  onArriving?: (arriving: boolean) => void;
-  readOnly?: boolean;
+  onArriving: (arriving: boolean) => void;
+  readOnly: boolean;
 }
 
 export function PhotosField(props: PhotosFieldProps): ReactNode {
@@ -46,7 +44,7 @@ function EditablePhotos({ recordId, photos, onAdd, onRemove, onLeaveApp, onArriv
     onAdd,
     onFailure: (reason) => (reason === 'form_closed' ? showToast(t('photos.failure.form_closed')) : setFailure(reason)),
   });
-  useEffect(() => onArriving?.(arriving > 0), [arriving, onArriving]);
+  useEffect(() => onArriving(arriving > 0), [arriving, onArriving]);
 
   const openCamera = (): void => {
     Keyboard.dismiss();

@@ -8,28 +8,27 @@ import { Picture } from './picture';
 
 interface ThumbnailProps {
   photo: PhotoRef;
-  label?: string;
+  label: string;
   fit?: 'cover' | 'contain';
   /** Its size. */
-  className?: string;
+  className: string;
 }
 
 /** A small picture that enlarges when tapped. */
-export function Thumbnail({ photo, label, fit = 'cover', className = 'size-24' }: ThumbnailProps): ReactNode {
+export function Thumbnail({ photo, label, fit = 'cover', className }: ThumbnailProps): ReactNode {
   const { t } = useTranslation();
   const [enlarged, setEnlarged] = useState(false);
-  const name = label ?? t('photos.photo');
   return (
     <>
       <Pressable
         role="button"
-        aria-label={t('photos.enlarge', { name })}
+        aria-label={t('photos.enlarge', { name: label })}
         onPress={() => setEnlarged(true)}
         className={`overflow-hidden rounded-lg border border-line bg-sunken active:opacity-60 ${className}`}
       >
-        <Picture photo={photo} label={name} fit={fit} />
+        <Picture photo={photo} label={label} fit={fit} />
       </Pressable>
-      {enlarged && <PhotoViewer photo={photo} label={name} onClose={() => setEnlarged(false)} />}
+      {enlarged && <PhotoViewer photo={photo} label={label} onClose={() => setEnlarged(false)} />}
     </>
   );
 }

@@ -1,7 +1,5 @@
 import {
   DIMENSION_RANGE,
-  type ExtinguisherSpec,
-  type PanelDetails,
   type PanelForm,
   readDimension,
   readVolume,
@@ -9,7 +7,6 @@ import {
   VOLUME_RANGE,
   volumeText,
 } from '@domain';
-import type { TFunction } from 'i18next';
 import Calculator from 'lucide-react-native/icons/calculator';
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -26,16 +23,10 @@ import { Text } from '@/components/ui/text';
 import { usePreferences, useRecords } from '@/hooks/use-phone';
 import { useFieldCheck, useFillFields } from '@/hooks/use-registration-fields';
 
+import { describePanel } from './describe-panel';
 import { SpecChoice } from './spec-choice';
 
 const DIMENSIONS = ['width', 'height', 'depth'] as const;
-
-export const describePanel = (t: TFunction, panel: PanelDetails, specs: readonly ExtinguisherSpec[]): string =>
-  t('registration.panel.summary', {
-    ...panel,
-    volume: panel.protectedVolumeL.toFixed(1),
-    spec: specs.find(({ id }) => id === panel.extinguisherSpecId)?.label ?? t('specs.missingFigure'),
-  });
 
 interface DimensionFieldProps {
   name: (typeof DIMENSIONS)[number];

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/common/callout';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { ValueRow } from '@/components/common/value-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { usePhone, useRecords, useUser } from '@/hooks/use-phone';
-
-import { ValueRow } from './value-row';
 
 export function AccountCard(): ReactNode {
   const { t } = useTranslation();

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/common/callout';
 import { showToast } from '@/components/common/toast';
+import { ValueRow } from '@/components/common/value-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { usePhone, useRecords } from '@/hooks/use-phone';
 import { formatTime } from '@/lib/format-time';
-
-import { ValueRow } from './value-row';
 
 export function MetadataCard(): ReactNode {
   const { t } = useTranslation();

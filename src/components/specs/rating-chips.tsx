@@ -14,7 +14,7 @@ import { usePreferences } from '@/hooks/use-phone';
 import { useFillFields } from '@/hooks/use-registration-fields';
 import type { SpecsReading } from '@/hooks/use-specs-reading';
 
-import { describeSpecs } from './read-back';
+import { describeSpecs } from './describe-specs';
 
 interface CurrentChipsProps {
   label: string;

@@ -5,7 +5,7 @@ import type { Item } from '@/stores/records/outbox/item-schema';
 import type { Context } from '../context';
 import type { Unreachable } from '../types';
 
-export const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000] as const;
+const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000] as const;
 
 /** Waits are timers in memory, so the phone's clock has no say in them, and a restart tries at once. */
 export interface Retries {

@@ -12,7 +12,7 @@ function Form({ recordId = 'first', onLeaveApp = () => {} }) {
   const library = useSaveToLibrary();
   useEffect(() => void Object.assign(form, { photos, library }));
   const onAdd = (photo) => setPhotos([...photos, photo]);
-  return <PhotosField {...{ recordId, photos, onAdd, onLeaveApp }} onRemove={() => {}} />;
+  return <PhotosField {...{ recordId, photos, onAdd, onLeaveApp }} onRemove={() => {}} onArriving={() => {}} />;
 }
 
 const SHOT = { width: 1200, height: 1600, format: 'jpeg' };

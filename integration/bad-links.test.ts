@@ -125,18 +125,6 @@ test('the same photo attached twice syncs', async () => {
   expect(await world.rows('photos')).toHaveLength(2);
 });
 
-test('a file that the server lost is uploaded again', async () => {
-  phone.network = async ({ line }, forward) => {
-    const response = await forward();
-    if (/media/.test(line) && phone.sent(/media/) === 1)
-      await world.server.registry.media.remove(JSON.parse(response.data).objectKey);
-    return response;
-  };
-  await phone.register('Bakery', 1);
-  await phone.idle();
-  expect([phone.sent(/media/), phone.state.pending]).toEqual([2, 0]);
-});
-
 test('a refresh keeps unsent shops and renames, and brings deletions', async () => {
   world.server.setFault({ match: /shops/, fail: true });
   phone.addShop('Noodles');

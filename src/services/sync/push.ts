@@ -118,21 +118,27 @@ export class Push {
       outbox.put({ ...current, state: 'done', lastError: null });
       this.sent++;
     } else if (error === 'unknown_media') {
-      this.uploadAgain(current);
+      await this.uploadAgain(item.id);
     } else {
       this.fail(item, failureOf(answer.refusal, item));
     }
   }
 
-  /** The server lost a file, and does not say which. */
-  private uploadAgain(item: Item): void {
-    if (this.reuploaded.has(item.id)) {
-      const lost = photosOf(item).find((photo) => photo.fileName === null);
+  /** The server lost or swept a file, and does not say which. A photo whose file has left the phone keeps its key. */
+  private async uploadAgain(itemId: string): Promise<void> {
+    const { outbox, files } = this.context;
+    const names = await files.names();
+    const item = outbox.find(itemId);
+    if (!item) return;
+    const isOnPhone = ({ fileName }: PhotoRef): boolean => fileName !== null && names.includes(fileName);
+
+    if (this.reuploaded.has(itemId)) {
+      const lost = photosOf(item).find((photo) => !isOnPhone(photo));
       return this.fail(item, lost ? { reason: 'photo_missing', photoId: lost.id } : { reason: 'server' });
     }
-    this.reuploaded.add(item.id);
-    const forgetKey = (photo: PhotoRef): PhotoRef => (photo.fileName ? { ...photo, objectKey: null } : photo);
-    this.context.outbox.put({ ...withPhotos(item, forgetKey), state: 'queued', mayHaveArrived: false });
+    this.reuploaded.add(itemId);
+    const forgetKey = (photo: PhotoRef): PhotoRef => (isOnPhone(photo) ? { ...photo, objectKey: null } : photo);
+    outbox.put({ ...withPhotos(item, forgetKey), state: 'queued', mayHaveArrived: false });
   }
 
   /** `tried` is the item as it was when the request began. */

@@ -18,13 +18,16 @@ test('a shop that two phones added is merged from Home, and its sensor follows',
   await phone.context().setOffline(true);
   await addShop(phone, '한복집');
   await steps.register(phone);
+  await steps.shopRow(phone, '한복집').click();
+  await steps.chip(phone, '50 amperes').click();
+  await button(phone, 'Back').click();
   const { markets } = await server.call(INSTALLER, 'GET', '/meta');
   const marketId = markets.find(({ name }) => name === 'Central Market').id;
   const theirs = await server.call(INSTALLER, 'POST', '/shops', { id: crypto.randomUUID(), marketId, name: '한복 집' });
   await phone.context().setOffline(false);
   await steps.syncNow(phone, 1);
   await button(phone, 'Discard').click();
-  await expect(phone.getByRole('dialog')).toContainText(`Sensor ${steps.SENSOR.serial}`);
+  await expect(phone.getByRole('dialog')).toContainText(`Sensor ${steps.SENSOR.serial}Unfinished registration`);
   await button(phone, 'Cancel').click();
   await button(phone, 'Use existing shop').click();
   await expect(shown(phone, '0 pending')).toBeVisible();

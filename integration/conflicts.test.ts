@@ -66,6 +66,7 @@ describe('two phones add one shop', () => {
   test('or it is discarded with what it lists', async () => {
     const listed = phone.app.failures.dependents(phone.failedId);
     expect(listed.map((work) => work.change.kind)).toEqual(['sensor', 'consent']);
+    expect(phone.app.failures.dependentDrafts(phone.failedId)).toEqual(['sensor']);
     await takeWayOut('discard');
     expect([phone.disk.files.size, phone.disk.drafts.size]).toEqual([0, 0]);
   });

@@ -1,5 +1,6 @@
 import type { Consent, Duplicate, EditLock, PhotoRef, SensorIdentity } from '@domain';
 
+import type { Draft } from '@/stores/drafts/types';
 import type { ConsentEntry, EditBasis, SensorEntry, SensorView, ShopView, UnsentWork } from '@/stores/records/types';
 
 export type Outcome<Refusal, Success = object> = ({ ok: true } & Success) | ({ ok: false } & Refusal);
@@ -44,6 +45,8 @@ export interface Failures {
   retry(itemId: string): Outcome<StorageFull>;
   /** The other work that discarding this item would take with it. */
   dependents(itemId: string): UnsentWork[];
+  /** The kind of each draft that it would take too. */
+  dependentDrafts(itemId: string): Draft['kind'][];
   /** Also "Keep theirs", and the way out of an unreadable item. */
   discard(itemId: string): Outcome<StorageFull | { reason: 'forbidden' }>;
   /** "Use existing shop?" after `name_conflict`. Gives the existing shop's id. */

@@ -9,11 +9,28 @@ import { usePhone } from '@/hooks/use-phone';
 
 import { describeChange, describeRefusal } from './wording';
 
+function Dependents({ itemId }: { itemId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { failures } = usePhone();
+  const lines = [
+    ...failures.dependents(itemId).map(({ change }) => describeChange(t, change)),
+    ...failures.dependentDrafts(itemId).map((kind) => t(`failures.draft.${kind}`)),
+  ];
+  if (lines.length === 0) return null;
+  return (
+    <>
+      <Text variant="strong">{t('failures.discardAlso')}</Text>
+      {lines.map((line, index) => (
+        <Text key={index}>{line}</Text>
+      ))}
+    </>
+  );
+}
+
 export function DiscardButton({ itemId, label }: { itemId: string; label: string }): ReactNode {
   const { t } = useTranslation();
   const { failures } = usePhone();
   const [asking, setAsking] = useState(false);
-  const dependents = asking ? failures.dependents(itemId) : [];
   const discard = (): void => {
     const outcome = failures.discard(itemId);
     if (!outcome.ok) showToast(describeRefusal(t, outcome.reason));
@@ -30,10 +47,7 @@ export function DiscardButton({ itemId, label }: { itemId: string; label: string
           onConfirm={discard}
           onClose={() => setAsking(false)}
         >
-          {dependents.length > 0 && <Text variant="strong">{t('failures.discardAlso')}</Text>}
-          {dependents.map(({ id, change }) => (
-            <Text key={id}>{describeChange(t, change)}</Text>
-          ))}
+          <Dependents itemId={itemId} />
         </ConfirmSheet>
       )}
     </>

@@ -1,6 +1,7 @@
 import { isAuthorOrManager, mayTakeOverWork } from '@domain';
 
 import { tryWrite } from '@/lib/storage/errors';
+import type { StoredDraft } from '@/stores/drafts/store';
 import { isUnsent, producedRev, QUEUED, replacing, shopFacts, STORED_AS } from '@/stores/records/outbox/item';
 import type { Item, ShopFacts } from '@/stores/records/outbox/item-schema';
 
@@ -16,6 +17,10 @@ function dependentsOf({ outbox }: Context, item: Item): Item[] {
   return outbox.items().filter((other) => other !== item && isUnsent(other) && other.shop.id === item.recordId);
 }
 
+/** Every user's: the shop is gone for them all. */
+const draftsIn = ({ drafts }: Context, { change, recordId }: Item): StoredDraft[] =>
+  change.kind === 'new_shop' ? drafts.all().filter(({ draft }) => draft.shopId === recordId) : [];
+
 function discard(context: Context, item: Item): ReturnType<Failures['discard']> {
   const { outbox, drafts } = context;
   // Last first: a kill never leaves work behind without its shop.
@@ -23,8 +28,7 @@ function discard(context: Context, item: Item): ReturnType<Failures['discard']> 
   if (!doomed.every(({ author }) => isAuthorOrManager(signedInUser(context), author.id))) return FORBIDDEN;
   return writing(context, () => {
     for (const { id } of doomed) drop(context, outbox.find(id)!);
-    if (item.change.kind !== 'new_shop') return;
-    for (const stored of drafts.all()) if (stored.draft.shopId === item.recordId) drafts.remove(stored);
+    for (const stored of draftsIn(context, item)) drafts.remove(stored);
   });
 }
 
@@ -93,6 +97,10 @@ export function createFailures(context: Context, photos: PhotoKeeper): Failures 
       const item = unsent(id);
       const ids = new Set(item ? dependentsOf(context, item).map((other) => other.id) : []);
       return records.getState().unsent.filter((work) => ids.has(work.id));
+    },
+    dependentDrafts(id) {
+      const item = unsent(id);
+      return item ? draftsIn(context, item).map(({ draft }) => draft.kind) : [];
     },
     discard(id) {
       if (outbox.unreadable().has(id))

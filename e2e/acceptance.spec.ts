@@ -1,16 +1,17 @@
+import { expectAccessible } from './support/accessibility';
 import { takeConsent } from './support/consent';
 import { expect, test } from './support/fixtures';
+import { button, chip, field, shopRow, shown } from './support/locators';
 import { expectLoaded, takePhoto, thumbnails } from './support/photos';
 import { INSTALLER } from './support/server';
-import { button, expectAccessible, field, signIn, submitSignIn } from './support/shop-form';
 import * as steps from './support/steps';
 
-const { OTHER_SENSOR, SENSOR, shown } = steps;
+const { OTHER_SENSOR, SENSOR } = steps;
 
 // Checks 7 and 8 are in consent.spec.ts.
 
 test('check 1: a wrong password shows an inline error on Sign-in', async ({ phone }) => {
-  await submitSignIn(phone, INSTALLER, 'not-the-password');
+  await steps.submitSignIn(phone, INSTALLER, 'not-the-password');
   await expect(shown(phone, 'Wrong e-mail or password.')).toBeVisible();
   await expect(phone).toHaveURL(/sign-in/);
   await expectAccessible(phone, 'sign-in');
@@ -33,7 +34,7 @@ test('check 3: an unreadable QR code leaves the camera open', async ({ phone }) 
 test('check 4: a duplicate serial is blocked, naming its shop', async ({ phone, server }) => {
   await steps.startInShop(phone);
   await steps.register(phone);
-  await steps.shopRow(phone, 'Shop B').click();
+  await shopRow(phone, 'Shop B').click();
   await steps.fillFields(phone, { ...OTHER_SENSOR, serial: 'sn24a00917' });
   await takePhoto(phone);
   await button(phone, 'Save').click();
@@ -64,7 +65,7 @@ test('check 9: a whole visit saved offline reaches a second device, and outlives
   server,
   openPhone,
 }) => {
-  await signIn(phone);
+  await steps.signIn(phone);
   await phone.waitForFunction(() =>
     performance.getEntriesByType('resource').some(({ name }) => name.includes('.wasm')),
   );
@@ -72,7 +73,7 @@ test('check 9: a whole visit saved offline reaches a second device, and outlives
   await steps.openShop(phone, 'Shop A');
   await steps.scan(phone, `${SENSOR.serial};${SENSOR.mac}`);
   await expect(field(phone, 'Serial number')).toHaveValue(SENSOR.serial);
-  await steps.chip(phone, 'Three-phase, 380 volts').click();
+  await chip(phone, 'Three-phase, 380 volts').click();
   await field(phone, 'Rated current (A)').fill('7,3');
   await steps.fillPanel(phone);
   await takePhoto(phone);
@@ -106,18 +107,18 @@ test('check 10: a MAC with colons finds its shop', async ({ phone }) => {
   await expectAccessible(phone, 'search');
   await field(phone, 'Serial, MAC or shop name').fill('a4:cf:12:3b:9e:01');
   await expect(shown(phone, '1 shop')).toBeVisible();
-  await expect(steps.shopRow(phone, 'Shop A')).toContainText(SENSOR.serial);
+  await expect(shopRow(phone, 'Shop A')).toContainText(SENSOR.serial);
   await field(phone, 'Serial, MAC or shop name').fill('서울 상');
-  await expect(steps.shopRow(phone, '서울상회')).toContainText('—');
+  await expect(shopRow(phone, '서울상회')).toContainText('—');
 });
 
 test('check 11: Home shows 1/3 (33%), and the market opens Search', async ({ phone }) => {
   await steps.startInShop(phone);
   await steps.register(phone);
   await steps.syncNow(phone);
-  await expect(steps.shopRow(phone, 'Central Market')).toContainText('1/3 (33%)');
+  await expect(shopRow(phone, 'Central Market')).toContainText('1/3 (33%)');
   await expectAccessible(phone, 'home');
-  await steps.shopRow(phone, 'Central Market').click();
+  await shopRow(phone, 'Central Market').click();
   await expect(shown(phone, '3 shops')).toBeVisible();
   await phone.getByRole('checkbox', { name: 'No sensor' }).click();
   await expect(shown(phone, '2 shops')).toBeVisible();

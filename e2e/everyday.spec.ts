@@ -1,9 +1,8 @@
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { button, chip, field, shopRow, shown } from './support/locators';
 import { INSTALLER, MANAGER, OTHER_INSTALLER, PASSWORD } from './support/server';
-import { button, expectAccessible, field, signIn, submitSignIn } from './support/shop-form';
 import * as steps from './support/steps';
-
-const { shown } = steps;
 
 async function addShop(page, name) {
   await button(page, 'Add shop').click();
@@ -18,8 +17,8 @@ test('a shop that two phones added is merged from Home, and its sensor follows',
   await phone.context().setOffline(true);
   await addShop(phone, '한복집');
   await steps.register(phone);
-  await steps.shopRow(phone, '한복집').click();
-  await steps.chip(phone, '50 amperes').click();
+  await shopRow(phone, '한복집').click();
+  await chip(phone, '50 amperes').click();
   await button(phone, 'Back').click();
   const { markets } = await server.call(INSTALLER, 'GET', '/meta');
   const marketId = markets.find(({ name }) => name === 'Central Market').id;
@@ -41,7 +40,7 @@ test('two edits of one sensor are both shown, and "Use mine" sends mine', async 
   await steps.openShop(phone, 'Shop A');
   const [sensor] = await steps.sensorsOnServer(server);
   await server.call(INSTALLER, 'PUT', `/sensors/${sensor.id}`, { ...sensor, baseRev: sensor.rev, ratedCurrentA: 40 });
-  await steps.chip(phone, '50 amperes').click();
+  await chip(phone, '50 amperes').click();
   await steps.save(phone);
   await steps.openTab(phone, 'Home');
   await expect(phone.getByRole('group', { name: 'Shop A' })).toContainText(/Theirs.*40 A.*Mine.*50 A/s);
@@ -70,11 +69,11 @@ test('unsent work is warned of, outlives sign-out, and waits for its author', as
   await button(phone, 'Close').click();
 
   await phone.context().setOffline(false);
-  await signIn(phone, OTHER_INSTALLER);
+  await steps.signIn(phone, OTHER_INSTALLER);
   await expect(phone.getByText(/^Work by First installer is waiting/)).toBeVisible();
   expect(await steps.sensorsOnServer(server)).toEqual([]);
   await steps.signOut(phone);
-  await signIn(phone);
+  await steps.signIn(phone);
   await expect(shown(phone, '0 pending')).toBeVisible();
 });
 
@@ -93,7 +92,7 @@ test('an ended session returns to Sign-in with the draft kept; a disabled accoun
 
   server.addUser(MANAGER, 'manager', 'Test manager');
   server.run(['user', 'disable', MANAGER]);
-  await submitSignIn(phone, MANAGER);
+  await steps.submitSignIn(phone, MANAGER);
   await expect(shown(phone, 'Account disabled — contact your manager')).toBeVisible();
   await button(phone, 'Forgot password').click();
   await expect(phone.getByText(/^This server cannot send mail/)).toBeVisible();
@@ -102,7 +101,7 @@ test('an ended session returns to Sign-in with the draft kept; a disabled accoun
 });
 
 test('a second tab is turned away, so that no work is sent twice', async ({ phone }) => {
-  await signIn(phone);
+  await steps.signIn(phone);
   const second = await phone.context().newPage();
   await second.goto('/');
   await expect(second.getByText(/^It is open in another tab/)).toBeVisible();
@@ -115,7 +114,7 @@ test.describe('on a server with no shops', () => {
   test.use({ serverOptions: { shops: 'region,market,shop\nNorth,Central Market,\n' } });
 
   test('Home says where to add one', async ({ phone }) => {
-    await signIn(phone);
+    await steps.signIn(phone);
     await expect(shown(phone, 'No shops yet – add one from Register.')).toBeVisible();
     await expectAccessible(phone, 'home-empty');
   });
@@ -126,12 +125,12 @@ test.describe('in a market of 200 shops', () => {
   test.use({ serverOptions: { shops: ['region,market,shop', ...rows].join('\n') } });
 
   test('the list scrolls to its last shop', async ({ phone }) => {
-    await signIn(phone);
+    await steps.signIn(phone);
     await steps.openTab(phone, 'Search');
-    await steps.shopRow(phone, 'Stall 100').hover();
+    await shopRow(phone, 'Stall 100').hover();
     await expect(async () => {
       await phone.mouse.wheel(0, 3000);
-      await expect(steps.shopRow(phone, 'Stall 299')).toBeVisible({ timeout: 300 });
+      await expect(shopRow(phone, 'Stall 299')).toBeVisible({ timeout: 300 });
     }).toPass({ intervals: [100], timeout: 60_000 });
   });
 });

@@ -1,5 +1,6 @@
-import { holdUpCode } from './support/camera';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 import {
   drawPicture,
   expectLoaded,
@@ -10,8 +11,8 @@ import {
   thumbnails,
   withExif,
 } from './support/photos';
-import { INSTALLER, OTHER_INSTALLER } from './support/server';
-import { button, expectAccessible, openShopForm } from './support/shop-form';
+import { OTHER_INSTALLER } from './support/server';
+import { fillFields, openShopForm, sensorsOnServer } from './support/steps';
 
 const fileCount = async (page) => (await storedFiles(page)).length;
 
@@ -70,6 +71,24 @@ test('library pictures become upright JPEGs within 1600 px, never enlarged, with
   await expect(thumbnails(phone)).toHaveCount(6);
 });
 
+test('Save waits for library pictures that are still being stored', async ({ phone, server }) => {
+  await openShopForm(phone, server);
+  await fillFields(phone);
+  await takePhoto(phone);
+  // A browser stores a picture by fetching it.
+  await phone.evaluate(() => {
+    const { fetch } = window;
+    const held = new Promise((resolve) => (window.finishStoring = resolve));
+    window.fetch = (...request) => held.then(() => fetch(...request));
+  });
+  await pickFiles(phone, [await drawPicture(phone, 64, 48)]);
+  await expect(phone.getByLabel('Adding a photo')).toBeVisible();
+  await expect(button(phone, 'Save')).toBeDisabled();
+  await phone.evaluate(() => window.finishStoring());
+  await button(phone, 'Save').click();
+  await expect.poll(() => sensorsOnServer(server)).toMatchObject([{ photos: [{}, {}] }]);
+});
+
 test('a shot taken before the first frame waits for it', async ({ phone, server }) => {
   await openShopForm(phone, server);
   await phone.evaluate(() => (window.cameraWarmUpMs = 2000));
@@ -83,16 +102,10 @@ test('a synced photo leaves the phone and shows on another, as a placeholder off
   server,
 }) => {
   await openShopForm(phone, server);
-  await holdUpCode(phone, 'SN24A00917;A4CF123B9E01');
-  await button(phone, 'Scan QR').click();
-  await expect(phone.getByRole('textbox', { name: 'Serial number' })).toHaveValue('SN24A00917');
-  await phone.getByRole('textbox', { name: /^Rated current/ }).fill('30');
-  for (const side of ['Width', 'Height', 'Depth'])
-    await phone.getByRole('textbox', { name: `${side} (mm)` }).fill('300');
-  await phone.getByRole('combobox', { name: 'Extinguisher spec' }).selectOption({ label: 'Standard 60 (up to 60 L)' });
+  await fillFields(phone);
   await takePhoto(phone);
   await button(phone, 'Save').click();
-  await expect.poll(async () => (await server.call(INSTALLER, 'GET', '/meta')).sensors).toHaveLength(1);
+  await expect.poll(() => sensorsOnServer(server)).toHaveLength(1);
   await expect.poll(() => fileCount(phone)).toBe(0);
 
   server.addUser(OTHER_INSTALLER, 'installer', 'Second installer');

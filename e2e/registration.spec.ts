@@ -1,11 +1,13 @@
+import { expectAccessible } from './support/accessibility';
 import { holdUpCode } from './support/camera';
+import { consentRow, takeConsent } from './support/consent';
 import { expect, test } from './support/fixtures';
+import { button, dropdown, field, shopRow, shown } from './support/locators';
 import { storedFiles, takePhoto, thumbnails } from './support/photos';
 import { MANAGER, OTHER_INSTALLER } from './support/server';
-import { button, expectAccessible, field } from './support/shop-form';
 import * as steps from './support/steps';
 
-const { OTHER_SENSOR, SENSOR, shown } = steps;
+const { OTHER_SENSOR, SENSOR } = steps;
 
 test.beforeEach(({ phone }) => steps.startInShop(phone));
 
@@ -16,7 +18,7 @@ test('a usual shop takes at most 9 taps and no typing', async ({ phone, server }
     window.gestures = { pointerdown: 0, input: 0 };
     for (const type in window.gestures) addEventListener(type, () => window.gestures[type]++, true);
   });
-  await steps.shopRow(phone, 'Shop B').click();
+  await shopRow(phone, 'Shop B').click();
   await button(phone, 'Scan QR').click();
   await expect(field(phone, 'Serial number')).toHaveValue(OTHER_SENSOR.serial);
   await expect(field(phone, 'Rated current (A)')).toHaveValue('');
@@ -44,10 +46,17 @@ test('Save shows every error and scrolls to the first; a double tap saves once',
   expect(await steps.sensorsOnServer(server)).toMatchObject([{ rev: 1, entryMethod: 'manual' }]);
 });
 
+test('a double tap on a shop opens one form', async ({ phone }) => {
+  await button(phone, 'Back').click();
+  await shopRow(phone, 'Shop B').evaluate((element) => [element.click(), element.click()]);
+  await button(phone, 'Back').click();
+  await expect(field(phone, 'Find a shop')).toBeVisible();
+});
+
 test('the spec follows the volume until one is picked, and one too small blocks the save', async ({ phone }) => {
   await steps.fillFields(phone);
   await takePhoto(phone);
-  const spec = steps.dropdown(phone, 'Extinguisher spec');
+  const spec = dropdown(phone, 'Extinguisher spec');
   await expect(spec.locator('option:checked')).toHaveText(/Standard 60/);
   await field(phone, 'Protected volume (L)').fill('100');
   await field(phone, 'Depth (mm)').fill('150');
@@ -80,13 +89,7 @@ test('a draft outlives a kill, is not counted, and leaves no file when discarded
 test('with storage full, Save says so and keeps the form', async ({ phone }) => {
   await steps.fillFields(phone);
   await takePhoto(phone);
-  await phone.evaluate(() => {
-    for (let size = 2 ** 22; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem(`filler ${size}`, 'x'.repeat(size));
-      } catch {}
-    }
-  });
+  await steps.fillStorage(phone);
   await button(phone, 'Save').click();
   await expect(phone.getByText(/^Not saved: this phone's storage is full/)).toBeVisible();
   await expect(field(phone, 'Serial number')).toHaveValue(SENSOR.serial);
@@ -94,16 +97,18 @@ test('with storage full, Save says so and keeps the form', async ({ phone }) => 
 });
 
 test('a scan never overwrites a saved sensor unasked, and a sensor can be moved', async ({ phone, server }) => {
+  await takeConsent(phone);
   await steps.register(phone);
-  await steps.shopRow(phone, 'Shop A').click();
+  await shopRow(phone, 'Shop A').click();
   await steps.scan(phone, `${OTHER_SENSOR.serial};${OTHER_SENSOR.mac}`);
   await expect(button(phone, 'Add as another sensor')).toBeVisible();
   await expect(field(phone, 'Serial number')).toHaveValue(SENSOR.serial);
   await expectAccessible(phone, 'form-edit');
   await button(phone, 'Move to another shop').click();
-  await steps.shopRow(phone.getByRole('dialog'), 'Shop B').click();
+  await shopRow(phone.getByRole('dialog'), 'Shop B').click();
+  await expect(consentRow(phone)).toHaveAccessibleName('Consent: Not taken yet');
   await steps.save(phone);
-  await expect(steps.shopRow(phone, 'Shop A')).toContainText('No sensor');
+  await expect(shopRow(phone, 'Shop A')).toContainText('No sensor');
   await expect.poll(() => steps.sensorsOnServer(server)).toMatchObject([{ ...SENSOR, rev: 2 }]);
 });
 

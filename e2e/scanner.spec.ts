@@ -1,6 +1,8 @@
+import { expectAccessible } from './support/accessibility';
 import { holdUpCode } from './support/camera';
 import { expect, test } from './support/fixtures';
-import { button, expectAccessible, openShopForm } from './support/shop-form';
+import { button } from './support/locators';
+import { openShopForm } from './support/steps';
 
 const serial = (page) => page.getByRole('textbox', { name: 'Serial number' });
 

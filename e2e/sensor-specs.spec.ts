@@ -1,6 +1,7 @@
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { button, expectAccessible, field } from './support/shop-form';
-import { chip, dropdown, shown, startInShop } from './support/steps';
+import { button, chip, dropdown, field, shown } from './support/locators';
+import { startInShop } from './support/steps';
 
 const voltage = (page) => field(page, 'Rated voltage (V)');
 const current = (page) => field(page, 'Rated current (A)');

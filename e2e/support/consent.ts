@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { INSTALLER } from './server';
+import { shopOnServer } from './steps';
+
 export const consentRow = (page) => page.getByRole('button', { name: /^Consent: / });
 export const privacyBox = (page) => page.getByRole('checkbox', { name: /personal data/ });
 export const installationBox = (page) => page.getByRole('checkbox', { name: /installation of/ });
@@ -55,4 +58,9 @@ export async function takeConsent(page, name = 'Demo signer') {
   await sign(page);
   await saveConsent(page);
   await expect(consentRow(page)).toHaveAccessibleName('Consent: Complete');
+}
+
+export async function consentOnServer(server) {
+  await expect.poll(async () => (await shopOnServer(server)).consent).not.toBeNull();
+  return server.call(INSTALLER, 'GET', `/consents/${(await shopOnServer(server)).consent.id}`);
 }

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { button } from './shop-form';
+import { button } from './locators';
 
 export const thumbnails = (page) => page.getByRole('button', { name: /^Enlarge: Photo/ });
 
@@ -69,6 +69,18 @@ export async function storedFiles(page) {
   });
   return files.map((bytes) => Buffer.from(bytes));
 }
+
+/** Empties the phone's photo folder behind the app's back. */
+export const loseFiles = (page) =>
+  page.evaluate(async () => {
+    const database = await new Promise(
+      (resolve) => (indexedDB.open('photos').onsuccess = (e) => resolve(e.target.result)),
+    );
+    const transaction = database.transaction('photos', 'readwrite');
+    transaction.objectStore('photos').clear();
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+    database.close();
+  });
 
 export const expectLoaded = (image) =>
   expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);

@@ -1,18 +1,32 @@
 import { expect } from '@playwright/test';
 
 import { holdUpCode } from './camera';
+import { button, chip, dropdown, field, shopRow, shown } from './locators';
 import { takePhoto } from './photos';
-import { INSTALLER } from './server';
-import { button, field, signIn } from './shop-form';
+import { INSTALLER, PASSWORD } from './server';
 
 export const SENSOR = { serial: 'SN24A00917', mac: 'A4CF123B9E01' };
 export const OTHER_SENSOR = { serial: 'SN24A00918', mac: 'A4CF123B9E02' };
 
-export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true }).first();
-export const chip = (page, name) => page.getByRole('radio', { name, exact: true });
-export const dropdown = (page, name) => page.getByRole('combobox', { name, exact: true });
-export const shopRow = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export async function submitSignIn(page, email, password = PASSWORD) {
+  await field(page, 'E-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button(page, 'Sign in').click();
+}
+
+export async function signIn(page, email = INSTALLER) {
+  await submitSignIn(page, email);
+  await expect(page.getByText(/last synced/)).toBeVisible();
+}
+
+/** Signs in, and opens Shop A's registration form by its address. */
+export async function openShopForm(page, server, email = INSTALLER) {
+  await signIn(page, email);
+  await page.goto(`/registration/${(await shopOnServer(server)).id}`);
+  await expect(page.getByRole('button', { name: /^Consent: / })).toBeVisible();
+}
 
 export async function openShop(page, name) {
   await openTab(page, 'Register');
@@ -68,5 +82,18 @@ export async function signOut(page) {
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
 }
+
+/** Leaves no room for any save or draft. */
+export const fillStorage = (page) =>
+  page.evaluate(() => {
+    for (let size = 2 ** 22; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem(`filler ${size}`, 'x'.repeat(size));
+      } catch {}
+    }
+  });
+
+export const shopOnServer = async (server, name = 'Shop A') =>
+  (await server.call(INSTALLER, 'GET', '/meta')).shops.find((shop) => shop.name === name);
 
 export const sensorsOnServer = async (server) => (await server.call(INSTALLER, 'GET', '/meta')).sensors;

@@ -1,6 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 
 import { analyse } from 'chardet';
+import { Option } from 'commander';
 import { decode, encodingExists } from 'iconv-lite';
 
 import { OperatorError } from '../operator-error';
@@ -10,6 +11,13 @@ const MAX_FILE_MB = 50;
 const ENCODINGS: string[] = ['ASCII', 'UTF-8', 'UTF-16LE', 'UTF-16BE', 'EUC-KR'];
 const SURE_CONFIDENCE = 50;
 const ADVICE = 'Name it with --encoding (such as cp949 or utf-16le), or save the file as "CSV UTF-8".';
+
+export interface FileOptions {
+  encoding?: string;
+}
+
+export const encodingOption = (): Option =>
+  new Option('--encoding <name>', 'the text encoding, such as utf-8 or cp949');
 
 function detectEncoding(bytes: Buffer, file: string): string {
   const best = analyse(bytes).find(({ name }) => ENCODINGS.includes(name));

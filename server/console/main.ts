@@ -6,8 +6,10 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 import { serve } from '../http/serve';
 import { readSettings } from '../settings';
-import { addConsentCommands, addImportCommands, addShopCommands } from './data-commands';
+import { addConsentCommands } from './consent-commands';
+import { addImportCommands } from './import-commands';
 import { run } from './run';
+import { addShopCommands } from './shop-commands';
 import { addUserCommands } from './user-commands';
 
 const SETTINGS_HELP = `

@@ -2,7 +2,9 @@ import { type Role, ROLES } from '@domain';
 import { type Command, Option } from 'commander';
 
 import { addUser, listUsers, PASSWORD_RULE, requireUser, setPassword, setUserActive } from '../accounts/users';
-import { askForPassword, print, printTable, withRegistry } from './terminal';
+import { askForPassword } from './password-prompt';
+import { withRegistry } from './run';
+import { print, printTable } from './terminal';
 
 const PASSWORD_HELP = `\nThe password is asked for, or read from standard input. ${PASSWORD_RULE}`;
 

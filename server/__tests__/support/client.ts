@@ -60,25 +60,3 @@ export async function signIn(url, email) {
 }
 
 export const keyed = (key = randomUUID()) => ({ 'idempotency-key': key });
-
-export const sensorBody = ({ shopId, specId, objectKey, time }, change = {}) => ({
-  shopId,
-  serial: `SN${randomBytes(6).toString('hex').toUpperCase()}`,
-  mac: randomBytes(6).toString('hex').toUpperCase(),
-  ratedVoltageV: 220,
-  ratedCurrentA: 7.3,
-  phase: 'single',
-  entryMethod: 'qr',
-  installedAt: time,
-  baseRev: null,
-  panel: {
-    id: randomUUID(),
-    widthMm: 400,
-    heightMm: 600,
-    depthMm: 200,
-    protectedVolumeL: 48,
-    extinguisherSpecId: specId,
-  },
-  photos: [{ id: randomUUID(), objectKey, takenAt: time }],
-  ...change,
-});

@@ -1,12 +1,13 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { addUser } from '../../accounts/users';
+import { sampleSensor } from '../../demo/sample-sensor';
 import { createApp } from '../../http/app';
 import { importShops } from '../../import/shops';
 import { importSpecs } from '../../import/specs';
 import { openRegistry } from '../../open-registry';
 import { cheapPasswords } from '../../stand-in/memory';
-import { client, PASSWORD, png, sensorBody, signIn } from './client';
+import { client, PASSWORD, png, signIn } from './client';
 import { afterTest, emptyData } from './engines';
 
 export const HOUR = 60 * 60 * 1000;
@@ -37,8 +38,12 @@ export async function visit(url, now = Date.now) {
   const [shopA, shopB] = ['Shop A', 'Shop B'].map((name) => shops.find((shop) => shop.name === name));
   const objectKey = await installer.upload();
   const time = () => new Date(now()).toISOString();
-  const sensor = (change = {}) =>
-    sensorBody({ shopId: shopA.id, specId: specs[0].id, objectKey, time: time() }, change);
+  function sensor(change = {}) {
+    const mac = randomBytes(6).toString('hex').toUpperCase();
+    const place = { shopId: shopA.id, specId: specs[0].id, objectKeys: [objectKey], time: time() };
+    // A tenth that no binary fraction equals, so that every test also checks that it is stored as sent.
+    return { ...sampleSensor({ ...place, serial: `SN${mac}`, mac }), ratedCurrentA: 7.3, ...change };
+  }
 
   return {
     url,

@@ -2,6 +2,7 @@
 import { chromium } from '@playwright/test';
 
 import { PALETTES } from '../src/lib/palette';
+import { findChromium } from './chromium';
 
 const { primary, 'on-primary': onPrimary } = PALETTES.light;
 
@@ -25,7 +26,7 @@ const PICTURES = [
 ];
 
 async function draw(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   for (const { name, size, drawing } of PICTURES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<body style="margin:0"><svg viewBox="0 0 100 100" display="block">${drawing}</svg>`);

@@ -57,5 +57,5 @@ module.exports = defineConfig([
     // Every visible string goes through i18next.
     rules: { 'react/jsx-no-literals': 'error' },
   },
-  { files: ['*.js', 'scripts/**'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -1,6 +1,5 @@
 const aliases = {
   '^@/(.*)$': '<rootDir>/src/$1',
-  '^@assets/(.*)$': '<rootDir>/assets/$1',
   '^@domain$': '<rootDir>/domain/index.ts',
 };
 

@@ -26,7 +26,7 @@ export interface ConsentFacts {
   paperPhoto: object | null;
 }
 
-export type ConsentPart = 'privacy' | 'installation' | 'signer_name' | 'signature' | 'paper_photo';
+type ConsentPart = 'privacy' | 'installation' | 'signer_name' | 'signature' | 'paper_photo';
 
 /** What a consent lacks to count as complete. Only the chosen method's evidence counts. */
 export function missingConsentParts(consent: ConsentFacts): ConsentPart[] {

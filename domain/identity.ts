@@ -9,8 +9,8 @@ export interface SensorIdentity {
 export const SERIAL_LENGTH = { min: 6, max: 20 } as const;
 export const MAC_LENGTH = 12;
 
-export type SerialReason = 'empty' | 'bad_character' | 'too_short' | 'too_long';
-export type MacReason = 'empty' | 'letter_o' | 'bad_character' | 'wrong_length';
+type SerialReason = 'empty' | 'bad_character' | 'too_short' | 'too_long';
+type MacReason = 'empty' | 'letter_o' | 'bad_character' | 'wrong_length';
 
 export function readSerial(text: string): Reading<string, SerialReason> {
   const serial = plainText(text);

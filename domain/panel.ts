@@ -6,7 +6,7 @@ export const DIMENSION_RANGE = { min: 50, max: 3000 } as const;
 /** From the smallest panel to the largest. */
 export const VOLUME_RANGE = { min: 0.1, max: 27000 } as const;
 
-export type DimensionReason = 'empty' | 'not_a_number' | 'not_whole' | 'out_of_range';
+type DimensionReason = 'empty' | 'not_a_number' | 'not_whole' | 'out_of_range';
 export type VolumeReason = 'empty' | 'not_a_number' | 'too_precise' | 'out_of_range';
 
 const MILLIMETRES = new RegExp(`^(${FIGURE}) ?(?:mm|㎜)?$`, 'i');

@@ -27,3 +27,6 @@ export const mayDeleteSensors = (user: Actor): boolean => user.role === 'manager
 /** Signer details and evidence, and unsent work, are for their author and for managers. */
 export const isAuthorOrManager = (user: Actor, authorId: string): boolean =>
   user.role === 'manager' || user.id === authorId;
+
+/** A manager may send another user's unsent sensor or consent under their own name. */
+export const mayTakeOverWork = (user: Actor): boolean => user.role === 'manager';

@@ -62,7 +62,7 @@ export const panelSchema = z.object({
 });
 export type Panel = z.infer<typeof panelSchema>;
 
-export const photoSchema = z.object({ id: z.string(), objectKey: z.string(), takenAt: z.string() });
+const photoSchema = z.object({ id: z.string(), objectKey: z.string(), takenAt: z.string() });
 export type Photo = z.infer<typeof photoSchema>;
 
 export const sensorSchema = z.object({

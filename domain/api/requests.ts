@@ -61,7 +61,6 @@ export const newShopRequestSchema = object({
 export type NewShopRequest = z.output<typeof newShopRequestSchema>;
 
 export const renameShopRequestSchema = object({ name: textField(readShopName) });
-export type RenameShopRequest = z.output<typeof renameShopRequestSchema>;
 
 const photo = object({ id: idField, objectKey: reference, takenAt: time });
 

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 /** Each save carries a number that no other has, so that it can be told apart on the server and on a phone. */
 export const markOfSensor = (sensor) => sensor.panel.heightMm;
 
-export function markOfWork({ change }) {
+function markOfWork({ change }) {
   if (change.kind === 'sensor') return markOfSensor(change.sensor);
   return change.kind === 'consent' ? Number(change.consent.signerName) : undefined;
 }

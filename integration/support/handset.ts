@@ -9,9 +9,9 @@ import { createPhone, type Device, type Phone } from '@/services/phone';
 import type { FakeTime } from './fake-time';
 
 /** What outlasts the app. `files` holds base64. */
-export type Disk = Record<'outbox' | 'drafts' | 'settings' | 'cache' | 'secrets' | 'files', Map<string, string>>;
+type Disk = Record<'outbox' | 'drafts' | 'settings' | 'cache' | 'secrets' | 'files', Map<string, string>>;
 
-export interface Request {
+interface Request {
   /** Such as `PUT /sensors/<id>`. */
   line: string;
   config: InternalAxiosRequestConfig;

@@ -3,7 +3,7 @@ import { consentEntry, PASSWORD, sensorEntry, SHOPS_CSV, SPECS_CSV, takePhoto } 
 import { FakeTime } from './fake-time';
 import { Handset } from './handset';
 
-export const ROLES = { first: 'installer', second: 'installer', manager: 'manager' };
+const ROLES = { first: 'installer', second: 'installer', manager: 'manager' };
 export const emailOf = (name) => `${name}@example.com`;
 
 /** A handset with the moves of the person who holds it. */

@@ -9,7 +9,7 @@ import type { ListedMarket } from './shop-list';
 
 type MarketRow = Tables['markets'];
 
-export interface PlacedMarkets {
+interface PlacedMarkets {
   ids: Map<ListedMarket, string>;
   newRegions: number;
   newMarkets: number;

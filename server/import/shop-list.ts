@@ -5,7 +5,7 @@ import { readTable } from './table';
 
 const PLACE_MAX_LENGTH = 100;
 
-export interface ListedShop {
+interface ListedShop {
   line: number;
   name: string;
   unitNo: string;

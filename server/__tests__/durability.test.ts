@@ -63,6 +63,14 @@ test('when writes fail for lack of room, nothing more is acknowledged, and readi
   expect(sensors.size).toBe(acknowledged.length);
 });
 
+test('a write is not acknowledged unless its log has been flushed', async () => {
+  const settings = await starterSettings();
+  const world = await visit((await startServer(settings)).url);
+  // SQLite goes on writing to the open file, which can no longer reach the disk.
+  rmSync(join(settings.DATA_DIR, 'registry.sqlite-wal'));
+  expect((await world.register()).status).toBe(500);
+});
+
 test.each(ENGINES)('two servers on %s: one winner per serial, and no cursor skips a change', async (engine) => {
   const settings = await starterSettings(engine);
   const worlds = await Promise.all([1, 2].map(async () => visit((await startServer(settings)).url)));

@@ -15,7 +15,7 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export function createDatabase({ db, exclusively, scrub }: Engine): Database {
+export function createDatabase({ db, exclusively, flush, scrub }: Engine): Database {
   // Writers queue here, not on the engine's lock, where they would hold the connections that readers need.
   let lastWrite: Promise<unknown> = Promise.resolve();
 
@@ -23,9 +23,11 @@ export function createDatabase({ db, exclusively, scrub }: Engine): Database {
     db,
     scrub,
     snapshot: (work) => db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work),
-    write(work, commit = 'durable') {
-      const result = lastWrite.then(() => exclusively(work, commit));
-      lastWrite = result.catch(() => {});
+    async write(work, commit = 'durable') {
+      const committed = lastWrite.then(() => exclusively(work, commit));
+      lastWrite = committed.catch(() => {});
+      const result = await committed;
+      if (commit === 'durable') await flush();
       return result;
     },
     async close() {

@@ -10,6 +10,8 @@ export interface Engine {
   db: Db;
   /** Runs a transaction while no other process writes. */
   exclusively<Result>(work: Work<Result>, commit: Commit): Promise<Result>;
+  /** Finishes a durable commit, once the next writer may go on. */
+  flush(): Promise<void>;
   /** Clears what deleted and overwritten rows left in the engine's files. */
   scrub(): Promise<void>;
 }

@@ -31,6 +31,7 @@ export function postgresEngine(url: string): Engine {
             .execute(trx);
           return work(trx);
         }),
+    flush: async () => {},
     async scrub() {
       await sql`vacuum consents, photos`.execute(db);
     },

@@ -3,7 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type Sqlite from 'better-sqlite3';
 import { type DatabaseConnection, Kysely, sql, SqliteDialect, SqliteDriver, type TransactionSettings } from 'kysely';
 
-import { type Commit, type Engine, type Work, WRITE_LOCK_TIMEOUT_MS } from './engine';
+import { sharedFlush } from '../shared-flush';
+import { type Engine, type Work, WRITE_LOCK_TIMEOUT_MS } from './engine';
 import type { Tables } from './tables';
 
 const READ_BUSY_TIMEOUT_MS = 5000;
@@ -14,7 +15,8 @@ const isBusy = (error: unknown): boolean => String((error as { code?: string }).
 export function sqliteEngine(file: Sqlite.Database): Engine {
   file.pragma(`busy_timeout = ${READ_BUSY_TIMEOUT_MS}`);
   file.pragma('journal_mode = WAL');
-  file.pragma('synchronous = FULL');
+  // FULL differs only in flushing the log at each commit, which would stop the event loop. `flush` does that instead.
+  file.pragma('synchronous = NORMAL');
   file.pragma('foreign_keys = ON');
   file.pragma('secure_delete = ON');
   // Each checkpoint flushes twice on the event loop, and a longer log lets it write a much-changed page just once.
@@ -25,13 +27,11 @@ export function sqliteEngine(file: Sqlite.Database): Engine {
     statements.get(text) ?? statements.set(text, file.prepare(text)).get(text)!;
   const config = { database: { prepare, close: () => void file.close() } };
 
-  let nextCommit: Commit = 'durable';
-
   class LockingDriver extends SqliteDriver {
     override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
       if (settings?.accessMode === 'read only') return super.beginTransaction(connection);
       // SQLite's own wait for the lock would stop the event loop for as long as an import runs.
-      file.exec(`pragma synchronous = ${nextCommit === 'lazy' ? 'NORMAL' : 'FULL'}; pragma busy_timeout = 0`);
+      file.exec('pragma busy_timeout = 0');
       try {
         prepare('begin immediate').run();
       } finally {
@@ -43,11 +43,14 @@ export function sqliteEngine(file: Sqlite.Database): Engine {
   const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new LockingDriver(config) });
   const db = new Kysely<Tables>({ dialect });
 
+  // The log exists from the first write until the last connection closes. SQLite holds none of its locks on that file.
+  const [{ file: path }] = file.pragma('database_list') as [{ file: string }];
+  const flush = file.memory ? async () => {} : sharedFlush(`${path}-wal`, 'r+');
+
   return {
     db,
-    async exclusively<Result>(work: Work<Result>, commit: Commit) {
+    async exclusively<Result>(work: Work<Result>) {
       const deadline = performance.now() + WRITE_LOCK_TIMEOUT_MS;
-      nextCommit = commit;
       for (;;) {
         try {
           return await db.transaction().execute(work);
@@ -57,6 +60,7 @@ export function sqliteEngine(file: Sqlite.Database): Engine {
         }
       }
     },
+    flush,
     async scrub() {
       await sql`pragma wal_checkpoint(truncate)`.execute(db);
     },

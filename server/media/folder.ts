@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { existsSync, writeFile } from 'node:fs';
+import { mkdir, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 
+import { sharedFlush } from '../shared-flush';
 import { isObjectKey, type MediaStore } from './store';
 
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 
-/** A new or removed name is on disk only once its folder is. */
-async function syncFolder(folder: string): Promise<void> {
-  // Windows cannot flush a folder.
-  if (process.platform === 'win32') return;
-  const handle = await open(folder, 'r');
-  await handle.sync().finally(() => handle.close());
-}
+// Not the one of `fs/promises`, whose file handles cost several times as much of the event loop.
+const write = promisify(writeFile);
+
+/** A new or removed name is on disk only once its folder is. Windows cannot flush a folder. */
+const folderFlush = (folder: string): (() => Promise<void>) =>
+  process.platform === 'win32' ? async () => {} : sharedFlush(folder, 'r');
 
 /** Removes what a killed server left half written. Newer files may be another server's work in progress. */
 async function removeAbandoned(folder: string): Promise<void> {
@@ -25,16 +26,17 @@ async function removeAbandoned(folder: string): Promise<void> {
 
 export async function openMediaFolder(folder: string): Promise<MediaStore> {
   const incoming = join(folder, 'incoming');
-  if (await mkdir(incoming, { recursive: true })) await syncFolder(dirname(folder));
+  if (await mkdir(incoming, { recursive: true })) await folderFlush(dirname(folder))();
   await removeAbandoned(incoming);
 
+  const flushNames = folderFlush(folder);
   const has = (objectKey: string): boolean => isObjectKey(objectKey) && existsSync(join(folder, objectKey));
 
   // A file gets its name only when it is whole, so that a name is proof of its content.
   async function writeWhole(objectKey: string, bytes: Buffer): Promise<void> {
     const partial = join(incoming, randomUUID());
     try {
-      await writeFile(partial, bytes, { flush: true });
+      await write(partial, bytes, { flush: true });
       await rename(partial, join(folder, objectKey));
     } catch (error) {
       await rm(partial, { force: true });
@@ -47,12 +49,12 @@ export async function openMediaFolder(folder: string): Promise<MediaStore> {
     async put(objectKey, bytes) {
       if (!has(objectKey)) await writeWhole(objectKey, bytes);
       // Also for a repeat: the first upload may not have got this far.
-      await syncFolder(folder);
+      await flushNames();
     },
     get: (objectKey) => readFile(join(folder, objectKey)),
     async remove(objectKey) {
       await rm(join(folder, objectKey), { force: true });
-      await syncFolder(folder);
+      await flushNames();
     },
   };
 }

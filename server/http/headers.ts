@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const LOCAL_FILES = ['blob:', 'data:'];
@@ -33,11 +33,13 @@ const PREFLIGHT = {
 };
 
 export function addHeaders(app: FastifyInstance, now: () => number): void {
-  app.register(helmet, {
+  // Not Fastify's helmet plugin, which reads the whole policy anew for each request.
+  const secure = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
 
   app.addHook('onSend', (_request, reply, _payload, done) => {
     // Phones correct their clocks by `Date`.

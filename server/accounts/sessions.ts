@@ -1,5 +1,6 @@
 import type { LoginRequest, SignedIn, User } from '@domain';
 
+import { prepared } from '../database/prepared';
 import { Refusal } from '../refusal';
 import { isoTime, type Registry } from '../registry';
 import { hashToken, newToken } from './tokens';
@@ -31,15 +32,18 @@ export async function signIn({ database, passwords, now }: Registry, login: Logi
   });
 }
 
-export async function authenticate({ database, now }: Registry, token: string): Promise<User> {
-  const tokenHash = hashToken(token);
-  const session = await database.db
+const sessionsWith = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select('lastUsedAt')
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+    .where('tokenHash', '=', tokenHash),
+);
+
+export async function authenticate({ database, now }: Registry, token: string): Promise<User> {
+  const tokenHash = hashToken(token);
+  const [session] = await sessionsWith(database.db, { tokenHash });
   const idleMs = session ? now() - Date.parse(session.lastUsedAt) : Infinity;
   if (!session || idleMs > SESSION_MS) throw new Refusal({ error: 'unauthorized' });
   if (!session.active) throw new Refusal({ error: 'account_disabled' });

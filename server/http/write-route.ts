@@ -2,6 +2,7 @@ import { idField, type User } from '@domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import { prepared, preparedInsert } from '../database/prepared';
 import type { Db } from '../database/tables';
 import type { MediaStore } from '../media/store';
 import { invalid, validated } from '../refusal';
@@ -25,6 +26,11 @@ const idIn = (value: unknown): string => {
   return id.success ? id.data : '';
 };
 
+const writesUnder = prepared((db, { key, target }: { key: string; target: string }) =>
+  db.selectFrom('appliedWrites').selectAll().where('key', '=', key).where('target', '=', target),
+);
+const noteWrite = preparedInsert('appliedWrites');
+
 /**
  * A handler that applies a write once per `Idempotency-Key`, storing the answer in the same transaction.
  * A key belongs to one method and path. Under another sign-in it is a repeat only if it names the same record, as when
@@ -44,15 +50,12 @@ export function writeRoute(
     const recordId = idInPath || idIn(request.body);
 
     const answer = await database.write(async (db) => {
-      const earlier = key
-        ? await db.selectFrom('appliedWrites').selectAll().where('key', '=', key).where('target', '=', target).execute()
-        : [];
+      const earlier = key ? await writesUnder(db, { key, target }) : [];
       const first = earlier.find((write) => write.recordId === recordId || write.userId === user.id);
       if (first) return first.answer;
 
       const answer = JSON.stringify(await apply({ db, media, user, nowMs: now() }, request));
-      if (key)
-        await db.insertInto('appliedWrites').values({ key, target, userId: user.id, recordId, answer }).execute();
+      if (key) await noteWrite(db, { key, target, userId: user.id, recordId, answer });
       return answer;
     });
     return reply.code(status).type('application/json; charset=utf-8').send(answer);

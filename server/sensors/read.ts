@@ -1,6 +1,7 @@
 import type { Sensor } from '@domain';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
+import { prepared } from '../database/prepared';
 import type { Db, Tables } from '../database/tables';
 
 type SensorFilter = (sensor: ExpressionBuilder<Tables, 'sensors'>) => Expression<SqlBool>;
@@ -52,5 +53,10 @@ export async function readSensors(db: Db, filter: SensorFilter): Promise<Sensor[
   return [...sensors.values()];
 }
 
-export const findSensor = async (db: Db, id: string): Promise<Sensor | undefined> =>
-  (await readSensors(db, (sensor) => sensor('sensors.id', '=', id)))[0];
+const sensorIds = prepared((db, { id }: { id: string }) => db.selectFrom('sensors').select('id').where('id', '=', id));
+
+export async function findSensor(db: Db, id: string): Promise<Sensor | undefined> {
+  // Most who ask are about to register it.
+  if ((await sensorIds(db, { id })).length === 0) return undefined;
+  return (await readSensors(db, (sensor) => sensor('sensors.id', '=', id)))[0];
+}

@@ -1,6 +1,7 @@
 import type { Shop } from '@domain';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
+import { prepared } from '../database/prepared';
 import type { Db, Tables } from '../database/tables';
 
 type ShopFilter = (shop: ExpressionBuilder<Tables, 'shops'>) => Expression<SqlBool>;
@@ -40,8 +41,10 @@ export async function readShops(db: Db, filter: ShopFilter): Promise<Shop[]> {
 export const readShop = async (db: Db, id: string): Promise<Shop> =>
   (await readShops(db, (shop) => shop('shops.id', '=', id)))[0]!;
 
-export const findShopRow = (db: Db, id: string): Promise<Tables['shops'] | undefined> =>
-  db.selectFrom('shops').selectAll().where('id', '=', id).executeTakeFirst();
+const shopRows = prepared((db, { id }: { id: string }) => db.selectFrom('shops').selectAll().where('id', '=', id));
+
+export const findShopRow = async (db: Db, id: string): Promise<Tables['shops'] | undefined> =>
+  (await shopRows(db, { id }))[0];
 
 /** A deleted shop is as unknown as one that never was. */
 export async function findLiveShopRow(db: Db, id: string): Promise<Tables['shops'] | undefined> {

@@ -4,18 +4,24 @@ import { join } from 'node:path';
 import { createApp } from '../http/app';
 import { importShops } from '../import/shops';
 import { objectKeyOf } from '../media/store';
+import { sweepUploads } from '../media/uploads';
 import { openRegistry } from '../open-registry';
 import expected from './fixtures/format-1/expected.json';
 import { client, keyed } from './support/client';
 import { afterTest, emptyData } from './support/engines';
-import { emptyRegistry } from './support/world';
+import { DAY, emptyRegistry } from './support/world';
 
-// The fixture stands for what operators have stored. It is never made anew.
-test('a data folder of format 1 opens whole', async () => {
+// The fixtures stand for what operators have stored, and are never made anew. Both hold the same records and media.
+test.each([
+  [1, 'format-1/folder'],
+  [2, 'format-2'],
+])('a data folder of format %d opens whole', async (_format, folder) => {
   const settings = await emptyData();
-  cpSync(join(__dirname, 'fixtures/format-1/folder'), settings.DATA_DIR, { recursive: true });
+  for (const part of ['format-1/folder', folder])
+    cpSync(join(__dirname, 'fixtures', part), settings.DATA_DIR, { recursive: true });
   const { registry, clock } = await emptyRegistry('SQLite', settings);
   clock.ms = Date.parse(expected.time);
+  await sweepUploads({ ...registry, now: () => clock.ms + 365 * DAY });
   const app = createApp(registry);
   const manager = client(await app.listen({ host: '127.0.0.1', port: 0 }), expected.token);
   afterTest(() => app.close());

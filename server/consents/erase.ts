@@ -1,4 +1,4 @@
-import { usesOfFile } from '../media/access';
+import { isNamed } from '../media/access';
 import { isoTime, type Registry } from '../registry';
 import { requireShop } from '../shops/operator';
 import { changeShop } from '../shops/write';
@@ -39,8 +39,7 @@ export async function eraseConsent({ database, media, now }: Registry, shopId: s
     let files = 0;
     const keys = [...consents.flatMap((row) => row.signatureKey ?? []), ...papers.map((row) => row.objectKey)];
     for (const objectKey of new Set(keys)) {
-      const { collectors, isSensorPhoto } = await usesOfFile(db, objectKey);
-      if (isSensorPhoto || collectors.length > 0) continue;
+      if (await isNamed(db, objectKey)) continue;
       await db.deleteFrom('uploads').where('objectKey', '=', objectKey).execute();
       await media.remove(objectKey);
       files += 1;

@@ -85,7 +85,8 @@ export interface Tables {
     complete: Flag;
     erased: Flag;
   };
-  uploads: { objectKey: string; userId: string };
+  /** `waitingSince` is when the file came, until a record is known to have named it. */
+  uploads: { objectKey: string; userId: string; waitingSince: string | null };
   appliedWrites: { key: string; target: string; userId: string; recordId: string; answer: string };
 }
 

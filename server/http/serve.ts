@@ -4,14 +4,17 @@ import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { createTransport } from 'nodemailer';
 
 import type { Mailer } from '../accounts/mail';
+import { sweepUploads } from '../media/uploads';
 import { openRegistry } from '../open-registry';
 import { OperatorError } from '../operator-error';
+import type { Registry } from '../registry';
 import type { Settings } from '../settings';
 import { createApp } from './app';
 import { webApp } from './web-app';
 
 const SHUTDOWN_GRACE_MS = 8000;
 const IDLE_SWEEP_MS = 50;
+const HOUR_MS = 60 * 60 * 1000;
 
 interface ServeOptions {
   webFolder: string;
@@ -50,6 +53,13 @@ function stopOnSignal(app: FastifyInstance, closeDatabase: () => Promise<void>):
   process.on('SIGINT', stop).on('SIGTERM', stop);
 }
 
+async function sweepHourly({ log }: FastifyInstance, registry: Registry): Promise<never> {
+  for (;;) {
+    await sweepUploads(registry).catch(({ stack }: Error) => log.error({ stack }, 'sweeping uploads failed'));
+    await sleep(HOUR_MS, undefined, { ref: false });
+  }
+}
+
 /** Resolves with the address once the server listens. It then runs until SIGINT or SIGTERM. */
 export async function serve(settings: Settings, options: ServeOptions): Promise<string> {
   const registry = await openRegistry(settings);
@@ -71,6 +81,7 @@ export async function serve(settings: Settings, options: ServeOptions): Promise<
     throw new OperatorError(`Port ${settings.PORT} is in use. Stop what uses it, or choose another with PORT.`);
   }
   stopOnSignal(app, registry.database.close);
+  void sweepHourly(app, registry);
   if (send && !settings.PUBLIC_URL) app.log.warn(`PUBLIC_URL is not set, so links in mails lead to ${address}`);
   return address;
 }

@@ -10,7 +10,7 @@ interface FileUses {
   isSensorPhoto: boolean;
 }
 
-export async function usesOfFile(db: Db, objectKey: string): Promise<FileUses> {
+async function usesOfFile(db: Db, objectKey: string): Promise<FileUses> {
   const photos = db.selectFrom('photos').select('ownerId').where('objectKey', '=', objectKey);
   const consents = db.selectFrom('consents').select(['collectedBy', 'seq']);
   const evidence = await consents
@@ -20,6 +20,11 @@ export async function usesOfFile(db: Db, objectKey: string): Promise<FileUses> {
     .execute();
   const sensorPhoto = await photos.where('ownerType', '=', 'sensor').limit(1).executeTakeFirst();
   return { collectors: evidence.map(({ collectedBy }) => collectedBy), isSensorPhoto: sensorPhoto !== undefined };
+}
+
+export async function isNamed(db: Db, objectKey: string): Promise<boolean> {
+  const { collectors, isSensorPhoto } = await usesOfFile(db, objectKey);
+  return isSensorPhoto || collectors.length > 0;
 }
 
 /** Knowing a key is never enough: naming someone's evidence in a sensor or consent of one's own opens nothing. */

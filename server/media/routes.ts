@@ -3,9 +3,10 @@ import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { invalid, Refusal } from '../refusal';
-import type { Registry } from '../registry';
+import { isoTime, type Registry } from '../registry';
 import { mayReadFile } from './access';
 import { contentTypeOf, objectKeyOf } from './store';
+import { noteUpload } from './uploads';
 
 /** Room for the multipart boundaries and headers around the file. */
 const ENVELOPE_BYTES = 64 * 1024;
@@ -37,7 +38,7 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
   return Buffer.concat(chunks);
 }
 
-export async function mediaRoutes(app: FastifyInstance, { database, media }: Registry): Promise<void> {
+export async function mediaRoutes(app: FastifyInstance, { database, media, now }: Registry): Promise<void> {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_request, _body, done) => done(null));
   await app.register(multipart, { limits: LIMITS });
@@ -46,17 +47,10 @@ export async function mediaRoutes(app: FastifyInstance, { database, media }: Reg
     const bytes = await readUpload(request);
     const objectKey = objectKeyOf(bytes);
     if (!objectKey) throw new Refusal({ error: 'unsupported_media' });
+    const upload = { objectKey, userId: request.user.id, waitingSince: isoTime(now()) };
+    // Lazy: no record depends on it, and the one that names the file flushes it.
+    await database.write((db) => noteUpload(db, upload), 'lazy');
     await media.put(objectKey, bytes);
-    // Lazy: it only lets the uploader read the file back, and the record that names the file flushes it.
-    await database.write(
-      (db) =>
-        db
-          .insertInto('uploads')
-          .values({ objectKey, userId: request.user.id })
-          .onConflict((conflict) => conflict.doNothing())
-          .execute(),
-      'lazy',
-    );
     return reply.code(201).send({ objectKey });
   });
 

@@ -1,7 +1,17 @@
-import { editLock, type FieldReasons, mayDeleteSensors, type Sensor, type SensorRequest, specFits } from '@domain';
+import {
+  type Duplicate,
+  editLock,
+  type FieldReasons,
+  mayDeleteSensors,
+  type Sensor,
+  type SensorIdentity,
+  type SensorRequest,
+  specFits,
+} from '@domain';
 import { sql } from 'kysely';
 
 import { recordChange } from '../database/changes';
+import { type Prepared, prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
 import type { Write } from '../http/write-route';
 import { requireFiles } from '../media/access';
@@ -9,15 +19,28 @@ import { Refusal, refuseIfAny } from '../refusal';
 import { notAfter } from '../registry';
 import { findLiveShopRow } from '../shops/read';
 import { findSensor } from './read';
+import { storeSensor } from './store';
+
+const specsWith = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('specs').select('maxVolumeL').where('id', '=', id),
+);
+
+const holdersOf = (field: keyof SensorIdentity): Prepared<{ code: string }, Duplicate> =>
+  prepared((db, { code }) =>
+    db
+      .selectFrom('sensors')
+      .innerJoin('shops', 'shops.id', 'sensors.shopId')
+      .select(['sensors.id as sensorId', 'shopId', 'name as shopName'])
+      .where(field, '=', code)
+      // A literal, which the planner needs to see in order to use the partial index.
+      .where('sensors.deleted', '=', sql.lit(0)),
+  );
+const HOLDERS = { serial: holdersOf('serial'), mac: holdersOf('mac') };
 
 async function checkReferences(db: Db, { shopId, panel }: SensorRequest): Promise<void> {
   const fields: FieldReasons = {};
   if (!(await findLiveShopRow(db, shopId))) fields.shopId = 'unknown';
-  const spec = await db
-    .selectFrom('specs')
-    .select('maxVolumeL')
-    .where('id', '=', panel.extinguisherSpecId)
-    .executeTakeFirst();
+  const [spec] = await specsWith(db, { id: panel.extinguisherSpecId });
   if (!spec) fields['panel.extinguisherSpecId'] = 'unknown';
   else if (!specFits(spec, panel.protectedVolumeL)) fields['panel.extinguisherSpecId'] = 'spec_too_small';
   refuseIfAny(fields);
@@ -33,35 +56,9 @@ function checkRevision({ user, nowMs }: Write, current: Sensor | undefined, base
 
 async function checkDuplicates(db: Db, id: string, request: SensorRequest): Promise<void> {
   for (const field of ['serial', 'mac'] as const) {
-    const existing = await db
-      .selectFrom('sensors')
-      .innerJoin('shops', 'shops.id', 'sensors.shopId')
-      .select(['sensors.id as sensorId', 'shopId', 'name as shopName'])
-      .where(field, '=', request[field])
-      // A literal, which the planner needs to see in order to use the partial index.
-      .where('sensors.deleted', '=', sql.lit(0))
-      .executeTakeFirst();
+    const [existing] = await HOLDERS[field](db, { code: request[field] });
     if (existing && existing.sensorId !== id) throw new Refusal({ error: `duplicate_${field}`, existing });
   }
-}
-
-async function storeSensor(db: Db, { panel, photos, ...sensor }: Sensor): Promise<void> {
-  const row = { ...sensor, deleted: 0 as const, seq: await recordChange(db) };
-  if (sensor.rev === 1) {
-    await db.insertInto('sensors').values(row).execute();
-  } else {
-    await db.deleteFrom('panels').where('sensorId', '=', sensor.id).execute();
-    await db.deleteFrom('photos').where('ownerId', '=', sensor.id).where('ownerType', '=', 'sensor').execute();
-    await db.updateTable('sensors').set(row).where('id', '=', sensor.id).execute();
-  }
-  await db
-    .insertInto('panels')
-    .values({ ...panel, sensorId: sensor.id })
-    .execute();
-  await db
-    .insertInto('photos')
-    .values(photos.map((photo, position) => ({ ...photo, ownerType: 'sensor', ownerId: sensor.id, position })))
-    .execute();
 }
 
 /** The checks stand in the order that the API promises. */

@@ -1,0 +1,33 @@
+import type { Sensor } from '@domain';
+
+import { recordChange } from '../database/changes';
+import { preparedInsert } from '../database/prepared';
+import type { Db } from '../database/tables';
+import { keepForGood } from '../media/uploads';
+
+const insertSensor = preparedInsert('sensors');
+const insertPanel = preparedInsert('panels');
+const insertPhoto = preparedInsert('photos');
+
+/** Writes a sensor with its panel and photo list, in place of its earlier revision. */
+export async function storeSensor(db: Db, { panel, photos, ...sensor }: Sensor): Promise<void> {
+  const row = { ...sensor, deleted: 0 as const, seq: await recordChange(db) };
+  if (sensor.rev === 1) {
+    await insertSensor(db, row);
+  } else {
+    await db.deleteFrom('panels').where('sensorId', '=', sensor.id).execute();
+    const earlier = await db
+      .deleteFrom('photos')
+      .where('ownerId', '=', sensor.id)
+      .where('ownerType', '=', 'sensor')
+      .returning('objectKey')
+      .execute();
+    // Someone's unsent edit may still name a photo that this one drops.
+    for (const { objectKey } of earlier)
+      if (!photos.some((photo) => photo.objectKey === objectKey)) await keepForGood(db, objectKey);
+    await db.updateTable('sensors').set(row).where('id', '=', sensor.id).execute();
+  }
+  await insertPanel(db, { ...panel, sensorId: sensor.id });
+  for (const [position, photo] of photos.entries())
+    await insertPhoto(db, { ...photo, ownerType: 'sensor', ownerId: sensor.id, position });
+}

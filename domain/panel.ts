@@ -11,6 +11,8 @@ export type VolumeReason = 'empty' | 'not_a_number' | 'too_precise' | 'out_of_ra
 
 const MILLIMETRES = new RegExp(`^(${FIGURE}) ?(?:mm|㎜)?$`, 'i');
 const LITRES = new RegExp(`^(${FIGURE}) ?[lℓ]?$`, 'i');
+/** Grouped by a space, or by one mark with the other as the decimal sign. "1,200" alone could be 1.2 litres. */
+const SURE_THOUSANDS = /^([1-9]\d?)(?: |,(?=\d{3}\.)|\.(?=\d{3},))(\d{3})(?!\d)/;
 
 export function readDimension(text: string): Reading<number, DimensionReason> {
   // No panel is 1.2 mm wide, so the comma in "1,200" can only group thousands.
@@ -23,7 +25,7 @@ export function readDimension(text: string): Reading<number, DimensionReason> {
 }
 
 export function readVolume(text: string): Reading<number, VolumeReason> {
-  const plain = plainText(text);
+  const plain = plainText(text).replace(SURE_THOUSANDS, '$1$2');
   if (plain === '') return refuse('empty');
   const figure = LITRES.exec(plain)?.[1];
   if (figure === undefined) return refuse('not_a_number');

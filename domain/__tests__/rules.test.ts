@@ -28,6 +28,11 @@ describe('panel', () => {
     ['48,5 L', 48.5],
     ['0', 'out_of_range'],
     ['48.55', 'too_precise'],
+    ['2,500.5', 2500.5],
+    ['2.500,5', 2500.5],
+    ['2\u00a0500,5', 2500.5],
+    ['2,500', 'too_precise'],
+    ['2,500,5', 'not_a_number'],
   ])('reads the volume "%s" as %s', (text, expected) => expect(result(readVolume(text))).toBe(expected));
 
   it('calculates litres to one decimal', () => {

@@ -18,22 +18,24 @@ interface PlacedMarkets {
 const keyOf = (regionId: string, text: string): string => `${regionId}\n${nameKey(text)}`;
 
 function addTo<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
-  groups.set(key, [...(groups.get(key) ?? []), value]);
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
 }
 
 /**
  * Which stored market a listed one is: undefined for a new one, or why that cannot be told.
- * `namesakes` are the stored markets of its region and name, and `twins` the list's others of that region and name.
+ * `namesakes` are the stored markets of its region and name, and `twin` another such market in the list.
  */
 function identify(
   listed: ListedMarket,
-  twins: ListedMarket[],
+  twin: ListedMarket | undefined,
   namesakes: MarketRow[],
   sameCode: MarketRow | undefined,
 ): MarketRow | string | undefined {
   const name = quoted(listed.name);
   if (listed.code === '') {
-    if (twins[0]) return `market ${name} has no market_id here, but has one on line ${twins[0].line}`;
+    if (twin) return `market ${name} has no market_id here, but has one on line ${twin.line}`;
     return namesakes.length > 1 ? `this region has several markets named ${name}. Give its market_id` : namesakes[0];
   }
   if (sameCode)
@@ -41,7 +43,7 @@ function identify(
       ? sameCode
       : `market_id ${quoted(listed.code)} is ${name} here, but already belongs to ${quoted(sameCode.name)}`;
   const withoutCode = namesakes.find(({ code }) => code === '');
-  if (withoutCode && twins.length > 0)
+  if (withoutCode && twin)
     return `market ${name} was imported without a market_id. First import a row that gives it its own, alone`;
   return withoutCode;
 }
@@ -73,8 +75,8 @@ export async function placeMarkets(db: Db, list: ListedMarket[], problems: Probl
   for (const listed of list) {
     const { name, code } = listed;
     const regionId = regionIds.get(nameKey(listed.region))!;
-    const twins = listedByName.get(keyOf(regionId, name))!.filter((other) => other !== listed);
-    let market = identify(listed, twins, byName.get(keyOf(regionId, name)) ?? [], byCode.get(keyOf(regionId, code)));
+    const twin = listedByName.get(keyOf(regionId, name))!.find((other) => other !== listed);
+    let market = identify(listed, twin, byName.get(keyOf(regionId, name)) ?? [], byCode.get(keyOf(regionId, code)));
     if (typeof market === 'string') {
       problems.add(listed.line, market);
       continue;

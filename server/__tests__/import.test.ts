@@ -30,6 +30,7 @@ describe.each(ENGINES)('import on %s', (engine) => {
       'with a heading of two lines',
       `No,"Owner\nname",${LIST.trim().replace('unit', 'unit,memo').replaceAll('\n', '\n1,Owner,')}`,
     ],
+    ['with a space after each comma', LIST.replace(/,(?! )/g, ', ')],
     ['with tabs', LIST.replace(/,(?! )/g, '\t')],
   ])('reads a list %s', async (_how, text) => {
     const { registry } = await emptyRegistry(engine);
@@ -57,6 +58,34 @@ describe.each(ENGINES)('import on %s', (engine) => {
     ]);
     expect(await registry.database.db.selectFrom('regions').selectAll().execute()).toEqual([]);
     expect(await failure(() => importShops(registry, 'region,market,name\nN,M,A'))).toContain('the column shop.');
+  });
+
+  test.each([
+    ['market,region,shop,unit', "line 3: this header's columns differ from those on line 1"],
+    ['N,소계,12', 'line 3: this is a total'],
+    ['N,M,#N/A', 'line 3: shop "#N/A" is a spreadsheet formula'],
+  ])('does not take the row %s for a shop', async (row, message) => {
+    const { registry } = await emptyRegistry(engine);
+    expect(await failure(() => importShops(registry, `region,market,shop,unit\nN,M,A\n${row}`))).toContain(message);
+  });
+
+  test('keeps the quotes and spaces within a name', async () => {
+    const { registry } = await emptyRegistry(engine);
+    await importShops(
+      registry,
+      'region,market,shop\nN,M,12" Pizza\nN,M, "Best" Tea\nN,M,"Kim, ""Lee"", Park"\nN,M,Total',
+    );
+    expect(await listed(registry)).toEqual([
+      'N/M/"Best" Tea/',
+      'N/M/12" Pizza/',
+      'N/M/Kim, "Lee", Park/',
+      'N/M/Total/',
+    ]);
+  });
+
+  test('a file of one huge line is refused for its header', async () => {
+    const { registry } = await emptyRegistry(engine);
+    expect(await failure(() => importShops(registry, '{"a":"b"},'.repeat(2_000_000)))).toContain('no header row');
   });
 
   test('a repeat doubles no shop and undoes no rename or deletion', async () => {

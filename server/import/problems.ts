@@ -7,6 +7,7 @@ const NAME_PROBLEMS: Record<NameReason, string> = {
   too_long: 'is too long',
   bad_character: 'holds a line break, a tab or another control character',
 };
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|ERROR)!)$/;
 const QUOTED_LENGTH = 80;
 
 /** A cell as it is shown in a message: on one line, and without the codes that would steer a terminal. */
@@ -29,8 +30,9 @@ export class Problems {
     read: (text: string) => Reading<string, NameReason>,
   ): string | undefined {
     const name = read(cell);
-    if (name.ok) return name.value;
-    this.add(line, `${column} ${name.reason === 'empty' ? '' : `${quoted(cell)} `}${NAME_PROBLEMS[name.reason]}`);
+    if (name.ok && !FORMULA_ERROR.test(name.value)) return name.value;
+    const problem = name.ok ? "is a spreadsheet formula's error" : NAME_PROBLEMS[name.reason];
+    this.add(line, `${column} ${!name.ok && name.reason === 'empty' ? '' : `${quoted(cell)} `}${problem}`);
     return undefined;
   }
 

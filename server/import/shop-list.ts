@@ -1,7 +1,7 @@
 import { nameKey, readName, readOptionalName, readShopName, readUnitNo } from '@domain';
 
 import { type Problems, quoted } from './problems';
-import { readTable } from './table';
+import { isTotal, readTable } from './table';
 
 const PLACE_MAX_LENGTH = 100;
 
@@ -39,6 +39,11 @@ export function readShopList(text: string, problems: Problems): ListedMarket[] {
     if (!region || !marketName || code === undefined || unitNo === undefined || name === undefined) continue;
 
     const marketKey = [region, marketName, code].map(nameKey).join('\n');
+    // A shop may well be named "Total", but no region or market is, and neither can be deleted.
+    if (!markets.has(marketKey) && [region, marketName].some(isTotal)) {
+      problems.add(line, 'this is a total, not a shop. Remove the row');
+      continue;
+    }
     const market = markets.get(marketKey) ?? { line, region, name: marketName, code, shops: new Map() };
     markets.set(marketKey, market);
     if (name === '') continue;

@@ -5,11 +5,9 @@ import { nameKey, readName, readVolume, VOLUME_RANGE, type VolumeReason } from '
 import { recordChange } from '../database/changes';
 import type { Registry } from '../registry';
 import { Problems, quoted } from './problems';
-import { readTable } from './table';
+import { isTotal, readTable } from './table';
 
 const LABEL_MAX_LENGTH = 100;
-/** A spreadsheet's sum would pass for a spec that fits every panel. */
-const TOTAL_LABEL = /^((grand|sub)?total|sum|합계|총계|소계|계):?$/;
 
 const VOLUME_PROBLEMS: Record<VolumeReason, string> = {
   empty: 'is empty',
@@ -34,7 +32,8 @@ export function importSpecs({ database }: Registry, text: string): Promise<SpecI
     const read: string[] = [];
 
     for (const row of readTable(text, { required: ['label', 'max_volume_l'] }, problems)) {
-      if (TOTAL_LABEL.test(nameKey(row.label))) problems.add(row.line, 'this is a total, not a spec. Remove the row');
+      // A spreadsheet's sum would pass for a spec that fits every panel.
+      if (isTotal(row.label)) problems.add(row.line, 'this is a total, not a spec. Remove the row');
       const label = problems.name(row.line, 'label', row.label, (cell) => readName(cell, LABEL_MAX_LENGTH));
       const volume = readVolume(row.max_volume_l);
       if (!volume.ok)

@@ -10,8 +10,11 @@ const address = (protocol: RegExp, example: string): z.ZodOptional<z.ZodString> 
     .refine((text) => URL.canParse(text) && protocol.test(text), `must be an address such as ${example}`)
     .optional();
 
-const isProxy = (entry: string): boolean =>
-  isIP(entry.trim().replace(/\/\d{1,3}$/, '')) !== 0 || /^(loopback|linklocal|uniquelocal)$/.test(entry.trim());
+function isProxy(entry: string): boolean {
+  const [, host = '', bits = '1'] = /^(.*?)(?:\/(\d{1,3}))?$/.exec(entry.trim()) ?? [];
+  if (isIP(host) === 0) return /^(loopback|linklocal|uniquelocal)$/.test(entry.trim());
+  return Number(bits) >= 1 && Number(bits) <= (isIP(host) === 4 ? 32 : 128);
+}
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 

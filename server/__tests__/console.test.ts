@@ -53,6 +53,7 @@ test.each([
   ['import shops missing.csv', {}, '', 'There is no file missing.csv'],
   ['shop delete 1', {}, '', 'No shop has the id 1'],
   ['serve', { PORT: 'eighty', DATABASE_URL: 'mysql://user:secret@host' }, '', /PORT must.*\nDATABASE_URL must/],
+  ['serve', { TRUST_PROXY: '10.0.0.1, 10.0.0.0/99' }, '', 'TRUST_PROXY must'],
 ])('"%s" fails with one clear message', async (line, settings, input, message) => {
   const { status, stderr } = runCommand({ ...(await starterSettings()), ...settings }, line.split(' '), input);
   expect(status).toBe(1);

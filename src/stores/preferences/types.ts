@@ -1,4 +1,4 @@
-import type { Panel, SensorSpecs } from '@domain';
+import type { PanelDetails, SensorSpecs } from '@domain';
 
 export interface Preferences {
   regionId: string | null;
@@ -6,5 +6,5 @@ export interface Preferences {
   saveToLibrary: boolean;
   libraryDenied: boolean;
   lastSpecs: SensorSpecs | null;
-  lastPanel: Omit<Panel, 'id'> | null;
+  lastPanel: PanelDetails | null;
 }

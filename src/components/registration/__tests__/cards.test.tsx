@@ -18,7 +18,7 @@ function Form({ onRedraw = () => {} }) {
     <FormProvider {...useForm({ defaultValues: blankForm('shop') })}>
       {Object.entries(CARDS).map(([name, Card]) => (
         <Profiler key={name} id={name} onRender={() => onRedraw(name)}>
-          <Card recordId="sensor" readOnly={false} />
+          <Card recordId="sensor" readOnly={false} onArriving={() => {}} />
         </Profiler>
       ))}
     </FormProvider>

@@ -6,10 +6,14 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 
 import { Icon } from '@/components/ui/icon';
 import { usePalette } from '@/hooks/use-palette';
 import { FONTS } from '@/lib/palette';
+
+// As on phones. Otherwise a browser lays out the hidden tabs too, and its Tab key wanders into them.
+enableScreens();
 
 const TABS = [
   { name: 'index', title: 'home.title', icon: House },

@@ -73,7 +73,7 @@ export function createPhone({ env, storage, files, clock, connectivity, newId, t
     outbox,
     session,
     drafts,
-    records: createRecords(cache, outbox, session.store),
+    records: createRecords(cache, outbox, session.store, clock.breathe),
     syncStatus: createSyncStatus(connectivity.online),
     preferences: createPreferences(storage.settings),
     files,

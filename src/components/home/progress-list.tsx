@@ -1,21 +1,20 @@
-import { percentWithSensor, type Totals } from '@domain';
+import { percentWithSensor, type RegionProgress, type Totals } from '@domain';
 import { router } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
 import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { NotDownloaded } from '@/components/shops/shop-list';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { usePalette } from '@/hooks/use-palette';
 import type { RecordsView } from '@/stores/records/types';
 
-const TotalsBar = memo(function TotalsBar({
-  name,
-  major,
-  ...totals
-}: Totals & { name: string; major?: boolean }): ReactNode {
+const FIRST_ROWS = 6;
+
+function TotalsBar({ name, major, ...totals }: Totals & { name: string; major?: boolean }): ReactNode {
   const { t } = useTranslation();
   const percent = percentWithSensor(totals);
   return (
@@ -34,28 +33,49 @@ const TotalsBar = memo(function TotalsBar({
       </Text>
     </View>
   );
+}
+
+const MarketRow = memo(function MarketRow({ id, ...bar }: Totals & { id: string; name: string }): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.navigate({ pathname: '/search', params: { market: id, opened: Date.now() } })}
+      className="border-t border-line pt-3 active:opacity-60"
+    >
+      <TotalsBar {...bar} />
+    </Pressable>
+  );
 });
 
-export const ProgressList = memo(function ProgressList({ view }: { view: RecordsView }): ReactNode {
-  const { t } = useTranslation();
-  // The first region fills the screen; the rest are drawn without holding up the start.
-  const regionsDrawn = useDeferredValue(Infinity, 1);
-  if (!view.downloaded) return <NotDownloaded />;
-  const progress = view.progress();
-  if (progress.every(({ totals }) => totals.shops === 0)) return <EmptyState icon={Store} title={t('home.noShops')} />;
-  return progress.slice(0, regionsDrawn).map(({ region, totals, markets }) => (
+function firstRows(progress: RegionProgress[], count: number): RegionProgress[] {
+  let left = count;
+  return progress.flatMap((entry) => {
+    if (left <= 0) return [];
+    const markets = entry.markets.slice(0, left);
+    left -= 1 + markets.length;
+    return { ...entry, markets };
+  });
+}
+
+function Regions({ progress }: { progress: RegionProgress[] }): ReactNode {
+  // What fills the screen comes first; the rest is drawn without holding up the start.
+  const rowsDrawn = useDeferredValue(Infinity, FIRST_ROWS);
+  return firstRows(progress, rowsDrawn).map(({ region, totals, markets }) => (
     <Card key={region.id}>
       <TotalsBar major name={region.name} {...totals} />
-      {markets.map(({ market, totals: inMarket }) => (
-        <Pressable
-          key={market.id}
-          role="button"
-          onPress={() => router.navigate({ pathname: '/search', params: { market: market.id, opened: Date.now() } })}
-          className="border-t border-line pt-3 active:opacity-60"
-        >
-          <TotalsBar name={market.name} {...inMarket} />
-        </Pressable>
+      {markets.map(({ market: { id, name }, totals: inMarket }) => (
+        <MarketRow key={id} id={id} name={name} {...inMarket} />
       ))}
     </Card>
   ));
+}
+
+export const ProgressList = memo(function ProgressList({ view }: { view: RecordsView }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  if (!view.downloaded) return <NotDownloaded />;
+  if (!view.isProgressReady()) return <ActivityIndicator aria-label={t('home.counting')} color={palette.muted} />;
+  const progress = view.progress();
+  if (progress.every(({ totals }) => totals.shops === 0)) return <EmptyState icon={Store} title={t('home.noShops')} />;
+  return <Regions progress={progress} />;
 });

@@ -40,6 +40,7 @@ export class Push {
   }
 
   async run(): Promise<void> {
+    if (this.context.outbox.items().some(isUnsent)) await this.context.cache.load();
     const stopWatching = this.context.syncStatus.subscribe((now, before) => {
       if (before.online && !now.online) this.wentOffline = true;
     });

@@ -26,8 +26,13 @@ function shownTo(user: User | null, { id, recordId, shop, author, change, state,
 }
 
 /** What the screens read: the cache and the outbox, as the signed-in user may see them. */
-export function createRecords(cache: Cache, outbox: Outbox, session: StoreApi<SessionState>): StoreApi<RecordsState> {
-  const views = createViews(cache, outbox);
+export function createRecords(
+  cache: Cache,
+  outbox: Outbox,
+  session: StoreApi<SessionState>,
+  breathe: () => Promise<void>,
+): StoreApi<RecordsState> {
+  const views = createViews(cache, outbox, breathe);
 
   function read(changedShopIds: readonly string[] = []): RecordsState {
     const { user } = session.getState();

@@ -87,6 +87,10 @@ export interface RecordsView {
   search(filter: SearchFilter): readonly string[];
   hit(shopId: string, query: string): ShopHit | undefined;
   progress(): RegionProgress[];
+  /** False while `progress` would first have to read the whole cache. */
+  isProgressReady(): boolean;
+  /** Reads and indexes the shops a slice at a time, so that no screen has to do it all at once. */
+  prepare(): Promise<void>;
 }
 
 export type Change =

@@ -1,6 +1,8 @@
 import { writeJson } from '@/lib/storage/json';
 import type { Shelf } from '@/lib/storage/types';
 
+import type { Steps } from '../slices';
+
 // Changing this needs a new cache format.
 const BUCKET_COUNT = 512;
 
@@ -20,12 +22,16 @@ function bucketOf(id: string): number {
 /** Throws if the text is damaged. The rows passed the API's schema before they were stored. */
 const readBucket = <Stored>(shelf: Shelf, key: string): Stored[] => JSON.parse(shelf.get(key) ?? '[]');
 
-export function readTable<Stored>(shelf: Shelf, prefix: string, take: (row: Stored) => void): void {
-  for (let bucket = 0; bucket < BUCKET_COUNT; bucket++) readBucket<Stored>(shelf, prefix + bucket).forEach(take);
+export function* readTable<Stored>(shelf: Shelf, prefix: string, take: (row: Stored) => void): Steps {
+  for (let bucket = 0; bucket < BUCKET_COUNT; bucket++) {
+    const rows = readBucket<Stored>(shelf, prefix + bucket);
+    rows.forEach(take);
+    yield rows.length;
+  }
 }
 
-/** Rewrites each bucket that holds one of the rows, once, and yields the number of rows that it wrote. */
-export function* writeRows(shelf: Shelf, prefix: string, rows: Iterable<Row>): Generator<number> {
+/** Rewrites each bucket that holds one of the rows, once. */
+export function* writeRows(shelf: Shelf, prefix: string, rows: Iterable<Row>): Steps {
   const changes = new Map<number, Row[]>();
   for (const row of rows) {
     const bucket = bucketOf(row.id);

@@ -5,6 +5,7 @@ import { tryWrite } from '@/lib/storage/errors';
 import { readJson, writeJson } from '@/lib/storage/json';
 import type { CacheShelf } from '@/lib/storage/types';
 
+import { inSlices, type Steps } from '../slices';
 import { readTable, tablePrefix, writeRows } from './buckets';
 import { advanceHead, EMPTY_HEAD, type Head, headSchema } from './head';
 import { Tables } from './tables';
@@ -12,8 +13,11 @@ import { Tables } from './tables';
 /** What the server said. A method that writes rejects with `WriteFailed`, and then leaves the old cursor. */
 export interface Cache {
   head(): Head;
-  /** Read from storage when first asked for. A replaced cache has new tables. */
+  /** Reads at once whatever `load` has not read yet. A replaced cache has new tables. */
   tables(): Tables;
+  /** Reads the tables from storage, letting the screen draw meanwhile. */
+  load(): Promise<void>;
+  isLoaded(): boolean;
   /** Null when everything must be downloaded. */
   cursor(): string | null;
   /** Lays changes over what is there. */
@@ -26,37 +30,42 @@ export interface Cache {
 }
 
 const HEAD = 'head';
-const ROWS_PER_BREATH = 2000;
 
 export function createCache(shelf: CacheShelf, breathe: () => Promise<void>): Cache {
   let head = readJson(shelf, HEAD, headSchema) ?? EMPTY_HEAD;
-  let loaded: Tables | undefined;
+  let current = new Tables();
+  let reading: Steps | null = readStored();
+  let isDamaged = false;
   const listeners: ((shopIds: string[]) => void)[] = [];
   const announce = (shopIds: string[]): void => listeners.forEach((listener) => listener(shopIds));
+  const cursor = (): string | null => (isDamaged ? null : head.cursor);
 
-  function tables(): Tables {
-    if (loaded) return loaded;
-    const read = (loaded = new Tables());
+  function* readStored(): Steps {
     try {
-      readTable<Sensor>(shelf, tablePrefix(head.generation, 'sensors'), (sensor) => read.putSensor(sensor));
-      readTable<Shop>(shelf, tablePrefix(head.generation, 'shops'), (shop) => read.putShop(shop));
+      yield* readTable<Sensor>(shelf, tablePrefix(head.generation, 'sensors'), (sensor) => current.putSensor(sensor));
+      yield* readTable<Shop>(shelf, tablePrefix(head.generation, 'shops'), (shop) => current.putShop(shop));
     } catch {
       logError('Reading the cache', new Error('A bucket is damaged, so all will be downloaded again.'));
-      head = { ...head, cursor: null };
+      isDamaged = true;
     }
-    return read;
+    reading = null;
+  }
+
+  function tables(): Tables {
+    while (reading) reading.next();
+    return current;
+  }
+
+  async function load(): Promise<void> {
+    if (!reading) return;
+    await inSlices(reading, breathe);
+    announce([]);
   }
 
   async function store(generation: number, shops: Iterable<Shop>, sensors: Iterable<Sensor>): Promise<void> {
-    let rows = 0;
-    for (const [table, changed] of [['shops', shops] as const, ['sensors', sensors] as const]) {
-      for (const written of writeRows(shelf, tablePrefix(generation, table), changed)) {
-        if ((rows += written) < ROWS_PER_BREATH) continue;
-        rows = 0;
-        await shelf.flush();
-        await breathe();
-      }
-    }
+    const pause = (): Promise<void> => shelf.flush().then(breathe);
+    await inSlices(writeRows(shelf, tablePrefix(generation, 'shops'), shops), pause);
+    await inSlices(writeRows(shelf, tablePrefix(generation, 'sensors'), sensors), pause);
   }
 
   async function storeHead(next: Head): Promise<void> {
@@ -88,7 +97,8 @@ export function createCache(shelf: CacheShelf, breathe: () => Promise<void>): Ca
       sweepOtherGenerations();
       await store(generation, fresh.allShops(), fresh.allSensors());
       await storeHead({ ...lists, generation, totals: { ...fresh.totals }, syncedAt: at, refreshedAt: at });
-      loaded = fresh;
+      reading?.return();
+      [current, reading, isDamaged] = [fresh, null, false];
       announce([]);
     } finally {
       tryWrite(sweepOtherGenerations);
@@ -99,28 +109,29 @@ export function createCache(shelf: CacheShelf, breathe: () => Promise<void>): Ca
   async function update(pages: Meta[], at: string): Promise<void> {
     const shops = pages.flatMap((page) => page.shops);
     const sensors = pages.flatMap((page) => page.sensors);
-    const known = shops.length + sensors.length > 0 ? tables() : loaded;
-    // Reading the tables may have found damage.
-    if (head.cursor === null) return;
+    if (shops.length + sensors.length > 0) await load();
+    if (cursor() === null) return;
 
     await store(head.generation, shops, sensors);
     const shopIds = shops.map((shop) => shop.id);
     for (const sensor of sensors) {
-      shopIds.push(sensor.shopId, known?.sensor(sensor.id)?.shopId ?? sensor.shopId);
-      known?.putSensor(sensor);
+      shopIds.push(sensor.shopId, current.sensor(sensor.id)?.shopId ?? sensor.shopId);
+      current.putSensor(sensor);
     }
-    shops.forEach((shop) => known?.putShop(shop));
-    try {
-      await storeHead({ ...pages.reduce(advanceHead, head), totals: { ...(known ?? head).totals }, syncedAt: at });
-    } finally {
-      announce(shopIds);
-    }
+    shops.forEach((shop) => current.putShop(shop));
+    // Before the next wait, or a search meanwhile would index these rows and then miss that they are new.
+    if (shopIds.length > 0) announce(shopIds);
+    const { totals } = reading || isDamaged ? head : current;
+    await storeHead({ ...pages.reduce(advanceHead, head), totals: { ...totals }, syncedAt: at });
+    announce([]);
   }
 
   return {
     head: () => head,
     tables,
-    cursor: () => head.cursor,
+    load,
+    isLoaded: () => !reading,
+    cursor,
     update,
     replace,
     clear: () => replace([], null),

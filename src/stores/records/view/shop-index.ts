@@ -92,20 +92,24 @@ export class ShopIndex {
     return ids;
   }
 
+  /** Normalises a shop when it is first asked for. */
+  row(id: string): Row | undefined {
+    const known = this.rows.get(id);
+    if (known) return known;
+    const row = rowOf(this.overlay, id);
+    if (row) this.rows.set(id, row);
+    return row;
+  }
+
   private list(marketId: string): SortedList {
     const known = this.lists.get(marketId);
     if (known) return known;
 
     const isWanted = (shop: { marketId: string }): boolean => marketId === EVERY_MARKET || shop.marketId === marketId;
-    const ids = new Set(this.overlay.shopIds);
-    for (const shop of this.cached.allShops()) if (isWanted(shop)) ids.add(shop.id);
+    const unsent = [...this.overlay.shopIds].filter((id) => !this.cached.shop(id));
     const rows: Row[] = [];
-    for (const id of ids) {
-      const row = this.rows.get(id) ?? rowOf(this.overlay, id);
-      if (!row || !isWanted(row)) continue;
-      this.rows.set(id, row);
-      rows.push(row);
-    }
+    for (const shop of this.cached.allShops()) if (isWanted(shop)) rows.push(this.row(shop.id)!);
+    for (const row of unsent.map((id) => this.row(id))) if (row && isWanted(row)) rows.push(row);
     const list = { rows: rows.sort(compareRows) };
     this.lists.set(marketId, list);
     return list;

@@ -2,6 +2,7 @@ import { compareText, countShop, type MarketTotals, matchesSensor, progressByReg
 
 import type { Cache } from '../cache/cache';
 import type { Outbox } from '../outbox/outbox';
+import { inSlices, type Steps } from '../slices';
 import type { RecordsView, SensorView, ShopView } from '../types';
 import { Overlay } from './overlay';
 import { ShopIndex } from './shop-index';
@@ -11,7 +12,7 @@ export interface Views {
   next(changedShopIds: readonly string[]): RecordsView;
 }
 
-export function createViews(cache: Cache, outbox: Outbox): Views {
+export function createViews(cache: Cache, outbox: Outbox, breathe: () => Promise<void>): Views {
   const changed = new Set<string>();
   let laid: Overlay | undefined;
   let shopIndex: ShopIndex | undefined;
@@ -25,6 +26,14 @@ export function createViews(cache: Cache, outbox: Outbox): Views {
     indexed = overlay();
     changed.clear();
     return shopIndex;
+  }
+
+  function* indexEveryShop(): Steps {
+    for (const { id } of cache.tables().allShops()) {
+      index().row(id);
+      yield 1;
+    }
+    index().search({ query: '' }, null);
   }
 
   function totals(): MarketTotals {
@@ -75,6 +84,8 @@ export function createViews(cache: Cache, outbox: Outbox): Views {
       return found && { shop: found, sensor: sensors.find((sensor) => matchesSensor(query, sensor)) ?? sensors[0] };
     },
     progress: () => progressByRegion(cache.head().regions, cache.head().markets, totals()),
+    isProgressReady: () => outbox.items().length === 0 || cache.isLoaded(),
+    prepare: () => cache.load().then(() => inSlices(indexEveryShop(), breathe)),
   };
 
   return {

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+
+import { usePhone, useRecords } from './use-phone';
+
+/** Gets the shop lists ready behind the screen that is showing, after a start and after each whole download. */
+export function usePreparedLists(): void {
+  const { records } = usePhone();
+  const refreshedAt = useRecords((state) => state.lastRefreshedAt);
+  useEffect(() => void records.getState().view.prepare(), [records, refreshedAt]);
+}

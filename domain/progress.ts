@@ -16,7 +16,7 @@ export interface RegionProgress {
 export const percentWithSensor = ({ shops, withSensor }: Totals): number =>
   shops === 0 ? 0 : Math.floor((withSensor * 100) / shops);
 
-export const NO_TOTALS: Totals = { shops: 0, withSensor: 0, withConsent: 0 };
+const NO_TOTALS: Totals = { shops: 0, withSensor: 0, withConsent: 0 };
 
 const plus = (one: Totals, other: Totals): Totals => ({
   shops: one.shops + other.shops,

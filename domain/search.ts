@@ -14,7 +14,7 @@ export interface SearchFilter {
 const MIN_CODE_QUERY_LENGTH = 3;
 
 /** A query, normalised once. A form that it cannot take is null. */
-export interface Query {
+interface Query {
   name: string;
   serial: string | null;
   mac: string | null;

@@ -3,7 +3,7 @@ import { isoTime, type Registry } from '../registry';
 import { requireShop } from '../shops/operator';
 import { changeShop } from '../shops/write';
 
-export interface Erasure {
+interface Erasure {
   shopName: string;
   consents: number;
   files: number;

@@ -2,7 +2,7 @@ import type { ConsentMethod, EntryMethod, Phase, Role } from '@domain';
 import type { Kysely } from 'kysely';
 
 // Flags are 0 or 1 and times are ISO text, because those are read and written alike by both engines.
-export type Flag = 0 | 1;
+type Flag = 0 | 1;
 export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
 
 /** A row that phones download. `seq` is its place in the order of changes. */

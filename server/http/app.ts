@@ -19,7 +19,7 @@ export const MAX_BODY_BYTES = 64 * 1024;
 /** Long enough for the largest upload on a poor link. */
 const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
 
-export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
+interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   mailer?: Mailer;
 }
 

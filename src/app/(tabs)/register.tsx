@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openRegistrationScreen } from '@/components/common/navigation';
 import { Page } from '@/components/common/page';
-import { openRegistrationScreen } from '@/components/registration/navigation';
 import { ShopChooser } from '@/components/shops/shop-chooser';
 import { useFocusedView } from '@/hooks/use-focused-view';
 import { usePhone, usePreferences } from '@/hooks/use-phone';

@@ -1,20 +1,18 @@
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { goBack } from '@/components/common/navigation';
 import { ConsentPage } from '@/components/consent/consent-page';
 
 // On iOS, a stroke from left to right would otherwise swipe the screen away.
 const NO_SWIPE = { gestureEnabled: false };
-
-/** A reloaded browser has no screen to go back to. */
-const leave = (): void => (router.canGoBack() ? router.back() : router.replace('/register'));
 
 export default function ConsentScreen(): ReactNode {
   const { shopId, item } = useLocalSearchParams<{ shopId: string; item?: string }>();
   return (
     <>
       <Stack.Screen options={NO_SWIPE} />
-      <ConsentPage key={`${shopId} ${item}`} shopId={shopId} itemId={item} onLeave={leave} />
+      <ConsentPage key={`${shopId} ${item}`} shopId={shopId} itemId={item} onLeave={goBack} />
     </>
   );
 }

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { openConsentScreen } from '@/components/common/navigation';
 import { softGround } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useRecords, useView } from '@/hooks/use-phone';
 
 import { consentStatus, STATUS_LOOKS } from './consent-status';
-import { openConsentScreen } from './navigation';
 
 export function ConsentRow({ shopId }: { shopId: string }): ReactNode {
   const { t } = useTranslation();

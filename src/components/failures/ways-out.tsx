@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openConsentScreen, openRegistrationScreen } from '@/components/common/navigation';
 import { showToast } from '@/components/common/toast';
-import { openConsentScreen } from '@/components/consent/navigation';
-import { openRegistrationScreen } from '@/components/registration/navigation';
 import { RenameShopSheet } from '@/components/shops/shop-name-sheet';
 import { Button } from '@/components/ui/button';
 import { usePhone } from '@/hooks/use-phone';

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { openRegistrationScreen } from '@/components/registration/navigation';
+import { openConsentScreen, openRegistrationScreen } from '@/components/common/navigation';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -13,7 +12,7 @@ import type { Draft } from '@/stores/drafts/types';
 import type { RecordsView } from '@/stores/records/types';
 
 const resume = ({ kind, shopId, recordId }: Draft): void =>
-  kind === 'sensor' ? openRegistrationScreen(shopId, recordId) : router.push(`/consent/${shopId}`);
+  kind === 'sensor' ? openRegistrationScreen(shopId, recordId) : openConsentScreen(shopId);
 
 /** A draft is neither counted nor sent, so without this list it could be forgotten. */
 export function DraftsCard({ view }: { view: RecordsView }): ReactNode {
@@ -30,7 +29,7 @@ export function DraftsCard({ view }: { view: RecordsView }): ReactNode {
           className="min-h-12 flex-row items-center active:opacity-60"
         >
           <View className="flex-1">
-            <Text variant="strong">{view.shop(draft.shopId)?.name}</Text>
+            <Text variant="strong">{view.shop(draft.shopId)?.name ?? t('home.removedShop')}</Text>
             <Text variant="caption" tone="muted">
               {t(`home.draftKind.${draft.kind}`)}
             </Text>

@@ -8,14 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/common/callout';
 import { TextField } from '@/components/common/field';
 import { FieldAnchor } from '@/components/common/field-anchor';
+import { openRegistrationScreen } from '@/components/common/navigation';
 import { Scanner } from '@/components/scanner/scanner';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { useUser, useView } from '@/hooks/use-phone';
 import { useFieldCheck, useFillFields } from '@/hooks/use-registration-fields';
-
-import { openRegistrationScreen } from './navigation';
 
 interface IdentityCardProps {
   recordId: string;

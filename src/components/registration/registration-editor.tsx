@@ -16,6 +16,7 @@ import { View } from 'react-native';
 import { Callout } from '@/components/common/callout';
 import { DiscardDraftButton } from '@/components/common/discard-draft-button';
 import { FieldAnchors } from '@/components/common/field-anchor';
+import { goBack, returnToShopPicker } from '@/components/common/navigation';
 import { Page, PageFooter, PageScroll } from '@/components/common/page';
 import { showToast } from '@/components/common/toast';
 import { ConsentRow } from '@/components/consent/consent-row';
@@ -30,7 +31,6 @@ import type { OpenedRegistration } from '@/services/open-registration';
 
 import { DeleteSensorButton } from './delete-sensor-button';
 import { IdentityCard } from './identity-card';
-import { leaveRegistration, returnToShopPicker } from './navigation';
 import { PanelCard } from './panel-card';
 import { PhotosCard } from './photos-card';
 import { ShopHeader } from './shop-header';
@@ -100,7 +100,7 @@ export function RegistrationEditor({
   return (
     <Page
       title={t(readOnly ? 'registration.viewTitle' : saved ? 'registration.editTitle' : 'registration.newTitle')}
-      onBack={leaveRegistration}
+      onBack={goBack}
       action={draft.state !== 'none' && <DiscardDraftButton onDiscard={discard} />}
     >
       <FormProvider {...form}>

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { Callout } from '@/components/common/callout';
 import { FieldAnchor } from '@/components/common/field-anchor';
+import { openRegistrationScreen } from '@/components/common/navigation';
 import { RenameShopSheet } from '@/components/shops/shop-name-sheet';
 import { describePlace } from '@/components/shops/shop-row';
 import { Button } from '@/components/ui/button';
@@ -17,7 +18,6 @@ import { useView } from '@/hooks/use-phone';
 import { useFillFields } from '@/hooks/use-registration-fields';
 
 import { MoveSensorModal } from './move-sensor-modal';
-import { openRegistrationScreen } from './navigation';
 
 interface ShopHeaderProps {
   /** The shop that the form was opened in. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/common/empty-state';
+import { openRegistrationScreen } from '@/components/common/navigation';
 import { SearchBox } from '@/components/common/search-box';
-import { openRegistrationScreen } from '@/components/registration/navigation';
 import { placeOfMarket, PlaceSelects } from '@/components/shops/place-selects';
 import { ShopList } from '@/components/shops/shop-list';
 import { Chip } from '@/components/ui/chip';

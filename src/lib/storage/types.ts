@@ -11,7 +11,7 @@ export interface CacheShelf extends Shelf {
   flush(): Promise<void>;
 }
 
-export interface TokenStore {
+interface TokenStore {
   /** What was stored when the app started. */
   initial: string | null;
   write(token: string | null): Promise<void>;

@@ -44,7 +44,7 @@ export interface EditBasis {
   itemId: string | null;
 }
 
-export type Delivery = 'synced' | 'pending' | 'failed';
+type Delivery = 'synced' | 'pending' | 'failed';
 
 export interface SensorView extends SensorEntry {
   installedBy: string;
@@ -61,7 +61,7 @@ export interface ShopView extends Pick<Shop, 'id' | 'marketId' | 'name' | 'unitN
 }
 
 /** A shop in a list, with the sensor that matched the query, else its newest. */
-export interface ShopHit {
+interface ShopHit {
   shop: ShopView;
   sensor: SensorView | undefined;
 }

@@ -7,7 +7,7 @@ import type { RecordsView, SensorView, ShopView } from '../types';
 import { Overlay } from './overlay';
 import { ShopIndex } from './shop-index';
 
-export interface Views {
+interface Views {
   /** A new view. The work of catching up with a change is left until something is asked of it. */
   next(changedShopIds: readonly string[]): RecordsView;
 }

@@ -10,7 +10,11 @@ export function openRegistrationScreen(shopId: string, sensorId?: string): void 
   router.push({ pathname: '/registration/[shopId]', params: { shopId, ...(sensorId && { sensor: sensorId }) } });
 }
 
+/** `itemId` reopens an unsent consent. Unlike push, navigate opens one screen for a double tap. */
+export const openConsentScreen = (shopId: string, itemId?: string): void =>
+  router.navigate({ pathname: '/consent/[shopId]', params: { shopId, ...(itemId && { item: itemId }) } });
+
 export const returnToShopPicker = (): void => router.dismissTo('/register');
 
 /** A reloaded browser has no screen to go back to. */
-export const leaveRegistration = (): void => (router.canGoBack() ? router.back() : router.replace('/register'));
+export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/register'));

@@ -1,18 +1,4 @@
-import {
-  CONSENT_METHODS,
-  CURRENT_RANGE,
-  DIMENSION_RANGE,
-  ENTRY_METHODS,
-  MAC_LENGTH,
-  PHASES,
-  PHOTO_COUNT,
-  type Range,
-  ROLES,
-  SERIAL_LENGTH,
-  SHOP_NAME_MAX_LENGTH,
-  VOLTAGE_RANGE,
-  VOLUME_RANGE,
-} from '@domain';
+import type { Range } from '@domain';
 import { sql } from 'kysely';
 
 import { SAMPLE_NOTICE } from '../../consents/sample-notice';
@@ -36,12 +22,16 @@ const tenths = (name: string, { min, max }: Range): string =>
    check ("${name}" between ${min} and ${max} and "${name}" = round("${name}" * 10) / 10)`;
 const SEQ = 'seq integer not null';
 
+// The limits are written out, not taken from the domain: changing a rule must not change a released format.
+const DIMENSION_RANGE = { min: 50, max: 3000 };
+const VOLUME_RANGE = { min: 0.1, max: 27000 };
+
 const TABLES: Record<string, string[]> = {
   changes: [`${SEQ} primary key`, text('token')],
   users: [
     key('id'),
     `${text('email')} unique`,
-    oneOf('role', ROLES),
+    oneOf('role', ['installer', 'manager']),
     text('displayName'),
     flag('active'),
     text('passwordHash'),
@@ -55,7 +45,7 @@ const TABLES: Record<string, string[]> = {
   shops: [
     key('id'),
     link('marketId', 'markets'),
-    sized('name', { min: 1, max: SHOP_NAME_MAX_LENGTH }),
+    sized('name', { min: 1, max: 60 }),
     text('nameKey'),
     '"unitNo" text',
     text('createdBy'),
@@ -71,12 +61,12 @@ const TABLES: Record<string, string[]> = {
     key('id'),
     'rev integer not null',
     link('shopId', 'shops'),
-    code('serial', SERIAL_LENGTH, 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789-'),
-    code('mac', { min: MAC_LENGTH, max: MAC_LENGTH }, '0123456789ABCDEF'),
-    whole('ratedVoltageV', VOLTAGE_RANGE),
-    tenths('ratedCurrentA', CURRENT_RANGE),
-    oneOf('phase', PHASES),
-    oneOf('entryMethod', ENTRY_METHODS),
+    code('serial', { min: 6, max: 20 }, 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789-'),
+    code('mac', { min: 12, max: 12 }, '0123456789ABCDEF'),
+    whole('ratedVoltageV', { min: 100, max: 480 }),
+    tenths('ratedCurrentA', { min: 1, max: 400 }),
+    oneOf('phase', ['single', 'three']),
+    oneOf('entryMethod', ['qr', 'manual']),
     link('installedBy', 'users'),
     text('installedAt'),
     flag('deleted'),
@@ -96,7 +86,7 @@ const TABLES: Record<string, string[]> = {
     text('id'),
     oneOf('ownerType', ['sensor', 'consent']),
     text('ownerId'),
-    whole('position', { min: 0, max: PHOTO_COUNT.max - 1 }),
+    whole('position', { min: 0, max: 5 }),
     text('objectKey'),
     text('takenAt'),
     'primary key ("ownerId", "ownerType", "position")',
@@ -109,7 +99,7 @@ const TABLES: Record<string, string[]> = {
     flag('installAgreed'),
     text('signerName'),
     text('signerPhone'),
-    oneOf('method', CONSENT_METHODS),
+    oneOf('method', ['signature', 'paper']),
     '"signatureKey" text',
     '"signaturePoints" integer',
     '"paperPhotoId" text',

@@ -20,8 +20,15 @@ const foldWidth = (text: string): string =>
 /** Undoes what keyboards do to a figure or code: full-width characters, smart dashes, stray spaces. */
 export const plainText = (text: string): string => foldWidth(text).replace(DASHES, '-').replace(/\s+/g, ' ').trim();
 
-/** Names are compared and searched by this key: no case, spaces, width or zero-width characters. */
-export const nameKey = (name: string): string => foldWidth(name).replace(/\s/g, '').normalize('NFC').toLowerCase();
+/** An iPhone or a word processor curls the quotes that it is given. */
+export const straightenQuotes = (text: string): string => text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+
+/**
+ * Names are compared and searched by this key: no case, spaces, width, zero-width characters or curl in quotes.
+ * The server stores it, so a change needs a migration.
+ */
+export const nameKey = (name: string): string =>
+  straightenQuotes(foldWidth(name)).replace(/\s/g, '').normalize('NFC').toLowerCase();
 
 export type NameReason = 'empty' | 'too_long' | 'bad_character';
 

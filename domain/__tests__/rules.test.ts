@@ -63,6 +63,7 @@ describe('shop names', () => {
     ['Ｆｉｓｈ\u3000Ｈａｌｌ', 'fish\u200b hall'],
     ['서울 상회'.normalize('NFD'), '서울상회'],
     ['ﾊﾟﾝ', 'パン'],
+    ['Tailor’s “Best”', 'Tailor\'s "Best"'],
   ])('compares %s and %s as equal', (one, other) => expect(nameKey(one)).toBe(nameKey(other)));
 });
 

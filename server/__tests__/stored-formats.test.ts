@@ -1,11 +1,14 @@
 import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 
+import Sqlite from 'better-sqlite3';
+
 import { createApp } from '../http/app';
 import { importShops } from '../import/shops';
 import { objectKeyOf } from '../media/store';
 import { sweepUploads } from '../media/uploads';
 import { openRegistry } from '../open-registry';
+import { listShops } from '../shops/operator';
 import expected from './fixtures/format-1/expected.json';
 import { client, keyed } from './support/client';
 import { afterTest, emptyData } from './support/engines';
@@ -36,6 +39,25 @@ test.each([
   expect((await manager.call('PUT', path, {}, keyed(key))).body).toEqual(answer);
   expect((await manager.login('installer@example.com')).status).toBe(200);
   expect(await importShops(registry, expected.list)).toMatchObject({ added: 0, known: 4 });
+});
+
+test('format 1 names with curled quotes are found by straight ones, and twins both stay', async () => {
+  const settings = await emptyData();
+  cpSync(join(__dirname, 'fixtures/format-1/folder'), settings.DATA_DIR, { recursive: true });
+  const file = new Sqlite(join(settings.DATA_DIR, 'registry.sqlite'));
+  const [market] = expected.meta.markets;
+  for (const name of ['a’s', 'b’s', "b's"])
+    file
+      .prepare("insert into shops values (?, ?, ?, ?, null, '', '', '', 0, null, null, 1)")
+      .run(name, market.id, name, name);
+  file.prepare('insert into importedShops values (?, ?)').run(market.id, 'renamed’since');
+  file.close();
+
+  const { registry } = await emptyRegistry('SQLite', settings);
+  const region = expected.meta.regions.find(({ id }) => id === market.regionId);
+  const rows = ["A's", 'B’s', "Renamed'since"].map((shop) => `${region.name},${market.name},${shop}`);
+  expect(await importShops(registry, ['region,market,shop', ...rows].join('\n'))).toMatchObject({ added: 0, known: 3 });
+  expect(await listShops(registry, 'b')).toMatchObject([{ name: "b's" }, { name: 'b’s' }]);
 });
 
 test('a database of a later format is refused', async () => {

@@ -3,11 +3,11 @@ import { sql } from 'kysely';
 import { OperatorError } from '../operator-error';
 import type { Database } from './database';
 import { firstFormat } from './migrations/001-first-format';
-import { waitingUploads } from './migrations/002-waiting-uploads';
+import { secondFormat } from './migrations/002-second-format';
 import type { Db } from './tables';
 
 // A released migration is never edited: a change of format is a new entry.
-const MIGRATIONS: ((db: Db) => Promise<void>)[] = [firstFormat, waitingUploads];
+const MIGRATIONS: ((db: Db) => Promise<void>)[] = [firstFormat, secondFormat];
 
 /**
  * Runs inside `write`, so that a server and a console that start together migrate once, whole or not at all.

@@ -6,5 +6,8 @@ import { usePhone, useRecords } from './use-phone';
 export function usePreparedLists(): void {
   const { records } = usePhone();
   const refreshedAt = useRecords((state) => state.lastRefreshedAt);
-  useEffect(() => void records.getState().view.prepare(), [records, refreshedAt]);
+  useEffect(() => {
+    // A timer set within a frame fires once that frame is drawn.
+    requestAnimationFrame(() => setTimeout(records.getState().view.prepare));
+  }, [records, refreshedAt]);
 }

@@ -23,7 +23,11 @@ function restartPausing() {
 async function endPauses(work, count = Infinity) {
   let isDone = false;
   void work.then(() => (isDone = true));
-  for (await nextTurn(); !isDone && count > 0; await nextTurn()) if (pauses.length > 0) (pauses.shift()(), count--);
+  for (await nextTurn(); !isDone && count > 0; await nextTurn()) {
+    if (pauses.length === 0) continue;
+    pauses.shift()();
+    count -= 1;
+  }
 }
 
 test('with unsent work, a start shows it at once and the totals when the shops are read', async () => {

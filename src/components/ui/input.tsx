@@ -8,7 +8,7 @@ import { usePalette } from '@/hooks/use-palette';
 const BaseInput = createInput({ Root: View, Input: TextInput, Slot: Pressable, Icon: View });
 
 export const controlFrame = tva({
-  base: 'min-h-12.5 flex-row flex-wrap items-center rounded-lg border border-outline bg-card',
+  base: 'min-h-12.5 flex-row flex-wrap content-center items-center rounded-lg border border-outline bg-card',
   variants: {
     focused: { true: 'border-primary web:outline-1 web:outline-primary' },
     invalid: { true: 'border-danger' },

@@ -3,27 +3,33 @@ import { promisify } from 'node:util';
 
 const flushFile = promisify(fsync);
 
-/**
- * A function that resolves once all that was written to a file or folder before the call is on disk.
- * It works off the event loop, and callers who come while one flush runs share the next.
- */
-export function sharedFlush(path: string, flags: 'r' | 'r+'): () => Promise<void> {
-  let running: Promise<unknown> = Promise.resolve();
-  let next: Promise<void> | undefined;
-  // Kept until a restart: the system drops what it could not write, so a second try would report success.
-  let failure: unknown;
+export interface SharedFlush {
+  /** Resolves once all that was written before the call is on disk. */
+  flush(): Promise<void>;
+  close(): void;
+}
 
-  async function flush(): Promise<void> {
+/** Flushes a file or folder off the event loop. Callers who come while one flush runs share the next. */
+export function sharedFlush(path: string, flags: 'r' | 'r+'): SharedFlush {
+  // Held open, since Linux reports a failed write only to those who had the file open at the time.
+  let descriptor: number | undefined;
+  let running = Promise.resolve();
+  let next: Promise<void> | undefined;
+
+  function start(opened: number): Promise<void> {
     next = undefined;
-    if (failure) throw failure;
-    const descriptor = openSync(path, flags);
-    await flushFile(descriptor).catch((error: unknown) => (failure = error));
-    closeSync(descriptor);
-    if (failure) throw failure;
+    return (running = flushFile(opened));
   }
 
-  return () => {
-    if (!next) running = (next = running.then(flush)).catch(() => {});
-    return next;
+  return {
+    async flush() {
+      const opened = (descriptor ??= openSync(path, flags));
+      // A failure passes to every later flush: the system has dropped that data, and would now report success.
+      await (next ??= running.then(() => start(opened)));
+    },
+    close() {
+      if (descriptor !== undefined) closeSync(descriptor);
+      descriptor = undefined;
+    },
   };
 }

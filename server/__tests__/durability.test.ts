@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { cpSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
+import Sqlite from 'better-sqlite3';
+
+import { createDatabase } from '../database/database';
+import { sqliteEngine } from '../database/sqlite';
 import { client, jpeg } from './support/client';
 import { buildCommand, starterSettings, startServer } from './support/command';
-import { emptyData, ENGINES, queryPostgres, scratchFolder, withPostgres } from './support/engines';
+import { afterTest, emptyData, ENGINES, queryPostgres, scratchFolder, withPostgres } from './support/engines';
 import { emptyRegistry, visit } from './support/world';
 
 beforeAll(buildCommand);
@@ -63,12 +67,16 @@ test('when writes fail for lack of room, nothing more is acknowledged, and readi
   expect(sensors.size).toBe(acknowledged.length);
 });
 
-test('a write is not acknowledged unless its log has been flushed', async () => {
-  const settings = await starterSettings();
-  const world = await visit((await startServer(settings)).url);
-  // SQLite goes on writing to the open file, which can no longer reach the disk.
-  rmSync(join(settings.DATA_DIR, 'registry.sqlite-wal'));
-  expect((await world.register()).status).toBe(500);
+test('a durable write fails unless the log can be flushed', async () => {
+  const path = join(scratchFolder(), 'registry.sqlite');
+  const database = createDatabase(sqliteEngine(new Sqlite(path)));
+  afterTest(database.close);
+  const addTable = (name) => (db) => db.schema.createTable(name).addColumn('id', 'text').execute();
+  await database.write(addTable('first'), 'lazy');
+  // SQLite goes on writing to the open file, which can no longer be found.
+  rmSync(`${path}-wal`);
+  await database.write(addTable('second'), 'lazy');
+  await expect(database.write(addTable('third'))).rejects.toMatchObject({ code: 'ENOENT' });
 });
 
 test.each(ENGINES)('two servers on %s: one winner per serial, and no cursor skips a change', async (engine) => {

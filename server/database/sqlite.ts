@@ -22,10 +22,18 @@ export function sqliteEngine(file: Sqlite.Database): Engine {
   // Each checkpoint flushes twice on the event loop, and a longer log lets it write a much-changed page just once.
   file.pragma('wal_autocheckpoint = 8000');
 
+  // The log exists from the first write until the last connection closes. SQLite holds none of its locks on that file.
+  const [{ file: path }] = file.pragma('database_list') as [{ file: string }];
+  const log = file.memory ? null : sharedFlush(`${path}-wal`, 'r+');
+  function close(): void {
+    log?.close();
+    file.close();
+  }
+
   const statements = new Map<string, Sqlite.Statement>();
   const prepare = (text: string): Sqlite.Statement =>
     statements.get(text) ?? statements.set(text, file.prepare(text)).get(text)!;
-  const config = { database: { prepare, close: () => void file.close() } };
+  const config = { database: { prepare, close } };
 
   class LockingDriver extends SqliteDriver {
     override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
@@ -43,10 +51,6 @@ export function sqliteEngine(file: Sqlite.Database): Engine {
   const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new LockingDriver(config) });
   const db = new Kysely<Tables>({ dialect });
 
-  // The log exists from the first write until the last connection closes. SQLite holds none of its locks on that file.
-  const [{ file: path }] = file.pragma('database_list') as [{ file: string }];
-  const flush = file.memory ? async () => {} : sharedFlush(`${path}-wal`, 'r+');
-
   return {
     db,
     async exclusively<Result>(work: Work<Result>) {
@@ -60,7 +64,7 @@ export function sqliteEngine(file: Sqlite.Database): Engine {
         }
       }
     },
-    flush,
+    flush: async () => log?.flush(),
     async scrub() {
       await sql`pragma wal_checkpoint(truncate)`.execute(db);
     },

@@ -14,7 +14,7 @@ const write = promisify(writeFile);
 
 /** A new or removed name is on disk only once its folder is. Windows cannot flush a folder. */
 const folderFlush = (folder: string): (() => Promise<void>) =>
-  process.platform === 'win32' ? async () => {} : sharedFlush(folder, 'r');
+  process.platform === 'win32' ? async () => {} : sharedFlush(folder, 'r').flush;
 
 /** Removes what a killed server left half written. Newer files may be another server's work in progress. */
 async function removeAbandoned(folder: string): Promise<void> {

@@ -63,6 +63,8 @@ describe.each(ENGINES)('import on %s', (engine) => {
   test.each([
     ['market,region,shop,unit', "line 3: this header's columns differ from those on line 1"],
     ['N,소계,12', 'line 3: this is a total'],
+    ['N,M 소계,25', 'line 3: this is a total'],
+    ['N,M Total,', 'line 3: this is a total'],
     ['N,M,#N/A', 'line 3: shop "#N/A" is a spreadsheet formula'],
   ])('does not take the row %s for a shop', async (row, message) => {
     const { registry } = await emptyRegistry(engine);

@@ -27,6 +27,7 @@ const readCode = (cell: string): ReturnType<typeof readName> => readOptionalName
 /** A list's markets, each with its shops. A row that says the same as an earlier one counts once. */
 export function readShopList(text: string, problems: Problems): ListedMarket[] {
   const markets = new Map<string, ListedMarket>();
+  const places = new Set<string>();
   const rows = readTable(text, { required: ['region', 'market', 'shop'], optional: ['unit', 'market_id'] }, problems);
 
   for (const { line, ...row } of rows) {
@@ -38,11 +39,15 @@ export function readShopList(text: string, problems: Problems): ListedMarket[] {
     const name = shopKey === '' ? '' : problems.name(line, 'shop', row.shop, readShopName);
     if (!region || !marketName || code === undefined || unitNo === undefined || name === undefined) continue;
 
-    const marketKey = [region, marketName, code].map(nameKey).join('\n');
-    // A shop may well be named "Total", but no region or market is, and neither can be deleted.
-    if (!markets.has(marketKey) && [region, marketName].some(isTotal)) {
-      problems.add(line, 'this is a total, not a shop. Remove the row');
-      continue;
+    const keys = [region, marketName, code].map(nameKey);
+    const marketKey = keys.join('\n');
+    if (!markets.has(marketKey)) {
+      // A shop may well be named "Total", but no region or market is, and neither can be deleted.
+      if ([region, marketName].some((place) => isTotal(place, places))) {
+        problems.add(line, 'this is a total, not a shop. Remove the row');
+        continue;
+      }
+      places.add(keys[0]!).add(keys[1]!);
     }
     const market = markets.get(marketKey) ?? { line, region, name: marketName, code, shops: new Map() };
     markets.set(marketKey, market);

@@ -7,7 +7,7 @@ import type { Problems } from './problems';
 const HEADER_WITHIN = { lines: 50, characters: 100_000 };
 /** One row, whose quoted cells may hold line breaks. */
 const FIRST_ROW = /^(?:"[^"]*"|[^"\n]+|")*/;
-const TOTAL_LABEL = /^((grand|sub)?total|sum|합계|총계|소계|계):?$/;
+const TOTAL_ENDING = /((grand|sub)?total|sum|합계|총계|소계|요약|계):?$/;
 
 type Row<Column extends string> = Record<Column, string> & { line: number };
 
@@ -26,7 +26,12 @@ function missingColumns(cells: string[], required: readonly string[]): string[] 
 
 const isBlank = (cell: string): boolean => cell.trim() === '';
 
-export const isTotal = (cell: string): boolean => TOTAL_LABEL.test(nameKey(cell));
+/** A spreadsheet labels a subtotal with the name of what it adds up, so `earlier` holds the keys of those names. */
+export function isTotal(cell: string, earlier?: ReadonlySet<string>): boolean {
+  const key = nameKey(cell);
+  const stem = key.replace(TOTAL_ENDING, '');
+  return stem !== key && (stem === '' || (earlier?.has(stem) ?? false));
+}
 
 /** The library would take the quotes in `North, "Kim, Lee"` for text, and cut the name at its comma. */
 const withoutSpacesBeforeQuotes = (text: string, delimiter: string): string =>

@@ -42,6 +42,16 @@ test('with unsent work, a start shows it at once and the totals when the shops a
   expect([phone.view.isProgressReady(), phone.view.progress()]).toEqual([true, totals]);
 });
 
+test('the totals also come when a screen has read the shops first', async () => {
+  phone.setOnline(false);
+  await phone.register('Bakery', 1);
+  phone.start();
+  const before = phone.view;
+  phone.names();
+  await nextTurn();
+  expect(phone.view).not.toBe(before);
+});
+
 describe.each(['now', 'refresh'])('a search, a save and a sync (%s)', (sync) => {
   test.each([0, 1, 2, 3])('after %d slices of preparing leave every list whole', async (slices) => {
     phone.setOnline(false);

@@ -52,6 +52,8 @@ export function createCache(shelf: CacheShelf, breathe: () => Promise<void>): Ca
   }
 
   function tables(): Tables {
+    // Announced later, since a screen may be asking while it draws.
+    if (reading) void breathe().then(() => announce([]));
     while (reading) reading.next();
     return current;
   }

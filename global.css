@@ -32,3 +32,12 @@
   --font-regular: Inter_400Regular, sans-serif;
   --font-strong: Inter_600SemiBold, sans-serif;
 }
+
+/* Browsers only. The navigators hide a screen with `display: none`, where a list measures no rows and loses its place. */
+@supports (content-visibility: hidden) {
+  #root div[style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+    visibility: hidden;
+  }
+}

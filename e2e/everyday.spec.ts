@@ -133,4 +133,24 @@ test.describe('in a market of 200 shops', () => {
       await expect(shopRow(phone, 'Stall 299')).toBeVisible({ timeout: 300 });
     }).toPass({ intervals: [100], timeout: 60_000 });
   });
+
+  test('the list keeps its place behind a form and another tab', async ({ phone }) => {
+    await steps.startInShop(phone, 'Stall 100');
+    await button(phone, 'Back').click();
+    await shopRow(phone, 'Stall 101').hover();
+    const row = shopRow(phone, 'Stall 150');
+    await expect(async () => {
+      await phone.mouse.wheel(0, 500);
+      await expect(row).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [100], timeout: 60_000 });
+
+    await row.click();
+    await chip(phone, '50 amperes').click();
+    await expect(row).toBeHidden();
+    await button(phone, 'Back').click();
+    await expect(row).toBeInViewport();
+    await steps.syncNow(phone);
+    await steps.openTab(phone, 'Register');
+    await expect(row).toBeInViewport();
+  });
 });

@@ -10,6 +10,8 @@ import { ShopRow } from './shop-row';
 
 const BATCH = 30;
 const SCREENS_AHEAD = 3;
+/** FlashList's default on phones. In a browser it is twice this, and every row drawn slows a keystroke. */
+const DRAW_AHEAD_PX = 250;
 
 export function NotDownloaded(): ReactNode {
   const { t } = useTranslation();
@@ -39,6 +41,7 @@ export function ShopList({ view, shopIds, query, detailed, header, empty, onChoo
         const nearEnd = contentSize.height - contentOffset.y < layoutMeasurement.height * SCREENS_AHEAD;
         if (nearEnd && rows < shopIds.length) setReach({ query, rows: rows * 2 });
       }}
+      drawDistance={DRAW_AHEAD_PX}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}

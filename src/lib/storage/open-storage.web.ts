@@ -8,7 +8,9 @@ import type { CacheShelf, Storage } from './types';
 const LOCK_WAIT_MS = 1500;
 const TOKEN = 'token';
 
+const database = createStore('cache', 'cache');
 let tabLock: Promise<void> | undefined;
+let begun: Promise<Storage> | undefined;
 
 /** Tabs share storage but not memory, so only one may work on it. The lock lasts until the tab closes. */
 function lockOtherTabsOut(): Promise<void> {
@@ -22,9 +24,10 @@ function lockOtherTabsOut(): Promise<void> {
   return tabLock;
 }
 
+const connect = (): Promise<unknown> => Promise.all([lockOtherTabsOut(), database('readonly', () => {})]);
+
 /** The cache outgrows localStorage. It is read from memory, and each flush is one IndexedDB transaction. */
 async function openCache(): Promise<CacheShelf> {
-  const database = createStore('cache', 'cache');
   const values = new Map(await entries<string, string>(database));
   const changed = new Set<string>();
   return {
@@ -58,8 +61,8 @@ async function openCache(): Promise<CacheShelf> {
 }
 
 /** MMKV is localStorage here, and a browser has no safe place for a key, so nothing is encrypted. */
-export async function openStorage(): Promise<Storage> {
-  await lockOtherTabsOut();
+async function openShelves(): Promise<Storage> {
+  await connect();
   const secrets = openShelf({ id: 'secrets' });
   return {
     outbox: openShelf({ id: 'outbox' }),
@@ -71,4 +74,16 @@ export async function openStorage(): Promise<Storage> {
       write: async (token) => (token === null ? secrets.remove(TOKEN) : secrets.set(TOKEN, token)),
     },
   };
+}
+
+/** Resolves once the read is under way, or has failed, which `openStorage` then reports. */
+export function beginOpeningStorage(): Promise<unknown> {
+  begun = openShelves();
+  return Promise.race([begun, connect()]).catch(() => {});
+}
+
+export function openStorage(): Promise<Storage> {
+  const opening = begun ?? openShelves();
+  begun = undefined;
+  return opening;
 }

@@ -28,6 +28,7 @@ void inScratchFolder(async (folder) => {
 
     await page.getByRole('tab', { name: 'Register' }).click();
     await page.getByRole('combobox', { name: 'Market' }).selectOption({ label: LARGEST_MARKET });
+    await page.getByRole('textbox', { name: 'Find a shop' }).fill('바다');
     await capture('shops');
 
     await button(/No sensor/).click();

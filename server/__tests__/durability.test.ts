@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { cpSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
@@ -6,6 +7,7 @@ import Sqlite from 'better-sqlite3';
 
 import { createDatabase } from '../database/database';
 import { sqliteEngine } from '../database/sqlite';
+import { sharedFlush } from '../shared-flush';
 import { client, jpeg } from './support/client';
 import { buildCommand, starterSettings, startServer } from './support/command';
 import { afterTest, emptyData, ENGINES, queryPostgres, scratchFolder, withPostgres } from './support/engines';
@@ -77,6 +79,17 @@ test('a durable write fails unless the log can be flushed', async () => {
   rmSync(`${path}-wal`);
   await database.write(addTable('second'), 'lazy');
   await expect(database.write(addTable('third'))).rejects.toMatchObject({ code: 'ENOENT' });
+});
+
+test('a flush that has failed is never tried again, since a second try would report success', async () => {
+  // The system refuses to flush a pipe.
+  const pipe = join(scratchFolder(), 'pipe');
+  execFileSync('mkfifo', [pipe]);
+  const { flush, close } = sharedFlush(pipe, 'r+');
+  afterTest(close);
+  const failure = await flush().catch((error) => error);
+  expect(failure).toMatchObject({ syscall: 'fsync' });
+  await expect(flush()).rejects.toBe(failure);
 });
 
 test.each(ENGINES)('two servers on %s: one winner per serial, and no cursor skips a change', async (engine) => {
